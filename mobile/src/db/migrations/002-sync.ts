@@ -1,0 +1,16 @@
+export const SYNC_TABLES = `
+-- One op per record. Each edit gives it a new id, which tells a reply that it is out of date.
+CREATE TABLE sync_ops (
+  id TEXT NOT NULL, entity TEXT NOT NULL, recordId TEXT NOT NULL, op TEXT NOT NULL,
+  attempts INTEGER NOT NULL DEFAULT 0, lastError TEXT, failed INTEGER NOT NULL DEFAULT 0,
+  PRIMARY KEY (entity, recordId)
+);
+
+CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+
+-- A row means that the file store holds this record's bytes.
+CREATE TABLE local_files (
+  recordId TEXT PRIMARY KEY, uploadState TEXT NOT NULL,
+  attempts INTEGER NOT NULL DEFAULT 0, lastError TEXT, nextAttemptAt INTEGER NOT NULL DEFAULT 0
+);
+`;

@@ -1,0 +1,3 @@
+export const SEARCH_TABLES = `
+SELECT 1;
+`;
