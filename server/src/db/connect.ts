@@ -1,0 +1,23 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import pg from 'pg';
+import type { Db } from './schema';
+
+export function connectSqlite(path: string): Db {
+  const database = new Sqlite(path);
+  database.pragma('journal_mode = WAL');
+  // A confirmed write must outlive a power cut.
+  database.pragma('synchronous = FULL');
+  return new Kysely({ dialect: new SqliteDialect({ database }) });
+}
+
+export function connectPostgres(connectionString: string): Db {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  // A lost connection fails its own query and is replaced. Unheard, its event would end the process.
+  const ignore = (): void => {};
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}

@@ -1,0 +1,23 @@
+import { Migrator, PostgresAdapter, sql } from 'kysely';
+import * as initial from './migrations/001-initial';
+import type { Db } from './schema';
+
+const MIGRATIONS = { '001-initial': initial };
+
+async function currentSchema(db: Db): Promise<string | undefined> {
+  if (!(db.getExecutor().adapter instanceof PostgresAdapter)) return undefined;
+  const { rows } = await sql<{ name: string }>`SELECT current_schema() AS name`.execute(db);
+  return rows[0]?.name;
+}
+
+/** Safe when several servers start at once. */
+export async function migrate(db: Db): Promise<void> {
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+    // Unless told, Kysely takes a migration table in any schema for its own.
+    migrationTableSchema: await currentSchema(db),
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error as Error;
+}
