@@ -1,0 +1,70 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFeedback } from '../hooks/useFeedback';
+import { describeError } from '../i18n/describeError';
+import { SPACE } from '../theme/tokens';
+import { Button } from './Button';
+import { ErrorText } from './Field';
+
+export const FORM_MAX_PX = 560;
+
+interface FormBodyProps<Values extends FieldValues, Parsed, Saved> {
+  form: UseFormReturn<Values, unknown, Parsed>;
+  /** May call `form.setError` and return undefined, to stay on the form. */
+  save: (values: Parsed) => Promise<Saved | undefined>;
+  /** Where to go after saving. Back, unless given. */
+  onSaved?: (saved: Saved) => void;
+  children: (submit: () => void) => ReactNode;
+}
+
+/** A form's fields and Save button. It shows a failed save, and asks before typed text is thrown away. */
+export function FormBody<Values extends FieldValues, Parsed, Saved>({
+  form,
+  save,
+  onSaved,
+  children,
+}: FormBodyProps<Values, Parsed, Saved>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { confirm } = useFeedback();
+  const [saved, setSaved] = useState<Saved>();
+  const [failure, setFailure] = useState<string>();
+  const { isDirty, isSubmitting } = form.formState;
+  const isDone = saved !== undefined;
+
+  usePreventRemove(isDirty && !isDone, ({ data }) => {
+    const question = { title: t('forms.discardTitle'), confirmLabel: t('forms.discard'), destructive: true };
+    void confirm(question).then((discard) => discard && navigation.dispatch(data.action));
+  });
+
+  const leave = useEffectEvent((result: Saved) => (onSaved ? onSaved(result) : navigation.goBack()));
+  useEffect(() => {
+    if (saved !== undefined) leave(saved);
+  }, [saved]);
+
+  function submit(): void {
+    if (isSubmitting || isDone) return;
+    setFailure(undefined);
+    form
+      .handleSubmit(async (values) => setSaved(await save(values)))()
+      .catch((error: unknown) => setFailure(describeError(error)));
+  }
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.fields, { paddingBottom: SPACE.lg + insets.bottom }]}
+    >
+      {children(submit)}
+      {failure && <ErrorText message={failure} />}
+      <Button testID="save" label={t('common.save')} busy={isSubmitting} onPress={submit} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.lg, padding: SPACE.lg } });
