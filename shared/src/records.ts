@@ -47,6 +47,8 @@ const storedFile = {
   storagePath: z.string().max(200).nullable().default(null),
   /** True once the purge has removed the bytes. Only the server sets it. */
   expired: z.boolean().default(false),
+  /** A file that was deleted with its meeting comes back with it. */
+  deletedWithMeeting: z.boolean().optional(),
   createdAt: instantSchema,
 };
 

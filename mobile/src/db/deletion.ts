@@ -6,7 +6,7 @@ import type { NoteClock } from '@class-notes/shared/records';
 async function markMeetingDeleted(tx: Transaction, id: string): Promise<void> {
   for (const entity of ['Attachment', 'Recording'] as const) {
     for (const file of await selectRecords(tx, entity, 'meetingId = ? AND deleted = 0', [id])) {
-      await commitEdit(tx, entity, { ...file, deleted: true });
+      await commitEdit(tx, entity, { ...file, deleted: true, deletedWithMeeting: true });
     }
   }
   const [note] = await selectRows<{ clock: NoteClock }>(tx, 'SELECT clock FROM notes WHERE meetingId = ?', [

@@ -58,16 +58,18 @@ export async function storeRecord<E extends Entity>(
   tx.announce(entity, record.id);
 }
 
+/** An edit must outrank the one it replaces, even on a device whose clock is behind. */
+export function nextEditTime(environment: Environment, previous: string | undefined): string {
+  return new Date(Math.max(environment.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
+}
+
 /** Writes the user's edit: the record, its search entry and its SyncOp. */
 export async function commitEdit<E extends Entity>(
   tx: Transaction,
   entity: E,
   record: LocalRecord<E>,
 ): Promise<LocalRecord<E>> {
-  const previous = await findUpdatedAt(tx, entity, record.id);
-  // An edit must outrank the one it replaces, even on a device whose clock is behind.
-  const editedAt = Math.max(tx.now(), previous ? Date.parse(previous) + 1 : 0);
-  const edited = { ...record, updatedAt: new Date(editedAt).toISOString() };
+  const edited = { ...record, updatedAt: nextEditTime(tx, await findUpdatedAt(tx, entity, record.id)) };
   await storeRecord(tx, entity, edited);
   await tx.run('INSERT OR REPLACE INTO sync_ops (id, entity, recordId, op) VALUES (?, ?, ?, ?)', [
     tx.newId(),

@@ -14,10 +14,11 @@ export const TABLE_OF: Record<Entity, string> = {
   TodoItem: 'todos',
 };
 
-const BOOLEAN_COLUMNS = ['deleted', 'expired', 'done', 'addToCalendar'];
+const BOOLEAN_COLUMNS = ['deleted', 'deletedWithMeeting', 'expired', 'done', 'addToCalendar'];
 const JSON_COLUMNS = ['clock', 'seenNoteClock', 'blockTimestamps'];
 
 function toSqlValue(value: unknown): SqlValue {
+  if (value === undefined) return null;
   if (typeof value === 'boolean') return Number(value);
   return typeof value === 'object' && value !== null ? JSON.stringify(value) : (value as SqlValue);
 }

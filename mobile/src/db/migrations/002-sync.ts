@@ -8,6 +8,12 @@ CREATE TABLE sync_ops (
 
 CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL);
 
+-- Where a note's text went when a merge would have passed the size limit, so that its editor can follow.
+CREATE TABLE note_moves (id INTEGER PRIMARY KEY, fromMeetingId TEXT NOT NULL, toMeetingId TEXT NOT NULL);
+
+ALTER TABLE attachments ADD COLUMN deletedWithMeeting INTEGER;
+ALTER TABLE recordings ADD COLUMN deletedWithMeeting INTEGER;
+
 -- A row means that the file store holds this record's bytes.
 CREATE TABLE local_files (
   recordId TEXT PRIMARY KEY, uploadState TEXT NOT NULL,
