@@ -1,10 +1,11 @@
 import { addAuthRoutes } from './auth/routes';
 import { bearerTokenOf, userIdOfToken } from './auth/signIns';
 import type { Api } from './http/api';
+import { addPdfRoutes } from './pdf/routes';
 import type { Services } from './services';
 
 /** Each of these runs only for a signed-in user, and finds that user in `request.userId`. */
-const SIGNED_IN_ROUTES: ((api: Api, services: Services) => void)[] = [];
+const SIGNED_IN_ROUTES: ((api: Api, services: Services) => void)[] = [addPdfRoutes];
 
 export async function addRoutes(api: Api, services: Services): Promise<void> {
   addAuthRoutes(api, services);
