@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 import type { Placement } from '../db/calendarEvents';
 import { readMark, type EventMark } from './todoEvent';
 import type { DeviceCalendar, DeviceEvent } from './types';

@@ -1,4 +1,6 @@
-import { endOfDay, endOfWeek, type Day } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { endOfWeek } from 'date-fns/endOfWeek';
+import type { Day } from 'date-fns';
 
 const GROUP_NAMES = ['overdue', 'today', 'thisWeek', 'later', 'noDate'] as const;
 export type TodoGroupName = (typeof GROUP_NAMES)[number];

@@ -1,5 +1,6 @@
 import { todoInputSchema, type TodoInput } from '@class-notes/shared/records';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 /** An item with a date and no time is due when that day ends. */
