@@ -3,10 +3,11 @@ import { combineSlices, configureStore, type EnhancedStore } from '@reduxjs/tool
 import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import { accountSlice } from './accountSlice';
 import { libraryQueries, type LibraryHolder } from './libraryQueries';
+import { recorderSlice } from './recorderSlice';
 import { settingsSlice } from './settingsSlice';
 import { syncSlice } from './syncSlice';
 
-const rootReducer = combineSlices(accountSlice, settingsSlice, syncSlice, libraryQueries);
+const rootReducer = combineSlices(accountSlice, recorderSlice, settingsSlice, syncSlice, libraryQueries);
 
 export type RootState = ReturnType<typeof rootReducer>;
 
