@@ -4,7 +4,7 @@
 export interface MappedFold {
   folded: string;
   /** For each unit of `folded`, where its character starts in the original text. */
-  origins: Int32Array;
+  origins: readonly number[];
 }
 
 /** A place in the output where a hyphen stood between two letters. */
@@ -16,6 +16,7 @@ interface Joint {
 
 const SPACE = 0x20;
 const LINE_FEED = 0x0a;
+const UNITS_PER_CALL = 8192;
 const SPACING_ACCENT = /[`¨¯´¸ˆˇˉˊˋ˘-˝΄΅]/;
 const IGNORED = /[\p{M}\p{Cf}\u0640]/gu;
 const BLANK = /[\s\p{Cc}\p{Cs}]/u;
@@ -44,34 +45,31 @@ function foldCharacter(character: string): string {
 }
 
 const foldsByCodePoint = new Map<number, string>();
-/** The fold of each unit met so far that folds to a single unit. Most text needs nothing else. */
-const simpleFolds = new Uint16Array(0x10000);
+// Two tables answer for nearly all text. They fill as characters are met.
+const foldsToOneUnit = new Uint16Array(0x10000);
+const foldsToOneWord = new Uint16Array(0x10000);
 
 function foldOf(codePoint: number): string {
-  let folded = foldsByCodePoint.get(codePoint);
-  if (folded === undefined) {
-    folded = foldCharacter(String.fromCodePoint(codePoint));
-    foldsByCodePoint.set(codePoint, folded);
-    const isSurrogate = codePoint >= 0xd800 && codePoint <= 0xdfff;
-    if (folded.length === 1 && !isSurrogate) simpleFolds[codePoint] = folded.charCodeAt(0);
+  const known = foldsByCodePoint.get(codePoint);
+  if (known !== undefined) return known;
+  const character = String.fromCodePoint(codePoint);
+  const folded = foldCharacter(character);
+  foldsByCodePoint.set(codePoint, folded);
+  if (codePoint < 0xd800 || (codePoint > 0xdfff && codePoint <= 0xffff)) {
+    if (folded.length === 1) foldsToOneUnit[codePoint] = folded.charCodeAt(0);
+    if (/^ . $/.test(folded) && !HYPHEN.test(character)) foldsToOneWord[codePoint] = folded.charCodeAt(1);
   }
   return folded;
 }
 
 class Output {
-  units: Uint16Array;
-  origins: Int32Array;
-  length = 0;
-
-  constructor(capacity: number) {
-    this.units = new Uint16Array(capacity);
-    this.origins = new Int32Array(capacity);
-  }
+  units: number[] = [SPACE];
+  origins: number[] = [0];
+  length = 1;
 
   /** Appends a unit, unless it would be a second space in a row. */
   push(unit: number, origin: number): void {
-    if (unit === SPACE && this.length > 0 && this.units[this.length - 1] === SPACE) return;
-    if (this.length === this.units.length) this.grow();
+    if (unit === SPACE && this.units[this.length - 1] === SPACE) return;
     this.units[this.length] = unit;
     this.origins[this.length++] = origin;
   }
@@ -80,21 +78,41 @@ class Output {
     for (let at = from; at < to; at++) this.push(this.units[at]!, this.origins[at]!);
   }
 
-  toString(): string {
-    let text = '';
-    for (let from = 0; from < this.length; from += 8192) {
-      const units = this.units.subarray(from, Math.min(from + 8192, this.length));
-      text += String.fromCharCode.apply(null, units as unknown as number[]);
+  /** Folds what the tables answer for, and gives where that ends. Indexing spends its time here. */
+  pushTabled(text: string, from: number): number {
+    const { units, origins } = this;
+    let { length } = this;
+    let previous = units[length - 1];
+    let at = from;
+    for (; at < text.length; at++) {
+      const code = text.charCodeAt(at);
+      let unit = foldsToOneUnit[code]!;
+      if (unit === 0) {
+        if (foldsToOneWord[code] === 0) break;
+        if (previous !== SPACE) {
+          units[length] = SPACE;
+          origins[length++] = at;
+        }
+        units[length] = foldsToOneWord[code]!;
+        origins[length++] = at;
+        unit = SPACE;
+      } else if (unit === SPACE && previous === SPACE) continue;
+      units[length] = previous = unit;
+      origins[length++] = at;
     }
-    return text;
+    this.length = length;
+    return at;
   }
 
-  private grow(): void {
-    const larger = new Output(this.length * 2);
-    larger.units.set(this.units);
-    larger.origins.set(this.origins);
-    this.units = larger.units;
-    this.origins = larger.origins;
+  toString(): string {
+    let text = '';
+    for (let from = 0; from < this.length; from += UNITS_PER_CALL) {
+      text += String.fromCharCode.apply(
+        null,
+        this.units.slice(from, Math.min(from + UNITS_PER_CALL, this.length)),
+      );
+    }
+    return text;
   }
 }
 
@@ -135,7 +153,7 @@ function appendOtherSpellings(output: Output, joints: Joint[]): void {
 }
 
 // Reused, because allocating for each page would cost as much as folding it.
-const output = new Output(4096);
+const output = new Output();
 
 /**
  * Text as search sees it: no case, accents or ligatures, and one space around each word.
@@ -143,14 +161,8 @@ const output = new Output(4096);
  */
 export function foldWithOrigins(text: string): MappedFold {
   const joints: Joint[] = [];
-  output.length = 0;
-  output.push(SPACE, 0);
-  for (let at = 0; at < text.length;) {
-    const simple = simpleFolds[text.charCodeAt(at)]!;
-    if (simple !== 0) {
-      output.push(simple, at++);
-      continue;
-    }
+  output.length = 1;
+  for (let at = output.pushTabled(text, 0); at < text.length; at = output.pushTabled(text, at)) {
     const afterJoint = foldJoint(text, at, output, joints);
     if (afterJoint !== null) {
       at = afterJoint;

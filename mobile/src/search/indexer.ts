@@ -20,7 +20,6 @@ async function indexNote(sql: Sql, { meetingId, plainText }: LocalRecord<'Note'>
 }
 
 const INDEXERS: { [E in Entity]?: (sql: Sql, record: LocalRecord<E>) => Promise<void> | void } = {
-  Subject: (sql, { id, name }) => indexTitle(sql, 'Subject', id, name),
   Meeting: (sql, { id, title }) => indexTitle(sql, 'Meeting', id, title),
   Note: indexNote,
   Attachment: (sql, { id, kind, fileName }) =>
