@@ -1,0 +1,164 @@
+import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFPageView, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import type { FindResult, PdfMatch } from '../find';
+import type { SurfaceEvents, SurfaceHandle } from '../surface.types';
+import { createHighlights } from './highlights';
+import { asSearchText } from './layerMatches';
+import { pdfjsUrl } from './loadPdfjs';
+import { controlZoom } from './pageZoom';
+import type { Pdfjs } from './pdfjsEntry';
+import { watchSelection } from './selection';
+
+export interface DocumentView extends Required<SurfaceHandle> {
+  pageCount: number;
+  setFound(found: FindResult | null): void;
+}
+
+interface ViewOptions {
+  container: HTMLDivElement;
+  file: Blob;
+  password: string;
+  startPage: number;
+  events: SurfaceEvents;
+  /** Aborting it closes the document and frees its worker. */
+  signal: AbortSignal;
+}
+
+async function openDocument(
+  { core }: Pdfjs,
+  { file, password, signal }: ViewOptions,
+): Promise<PDFDocumentProxy> {
+  const data = await file.arrayBuffer();
+  signal.throwIfAborted();
+  const task = core.getDocument({
+    data,
+    password,
+    cMapUrl: pdfjsUrl('cmaps/'),
+    standardFontDataUrl: pdfjsUrl('fonts/'),
+    wasmUrl: pdfjsUrl('wasm/'),
+    iccUrl: pdfjsUrl('iccs/'),
+    isEvalSupported: false,
+    // With this, the viewer reads a page only when it comes into view.
+    disableAutoFetch: true,
+    verbosity: core.VerbosityLevel.ERRORS,
+  });
+  signal.addEventListener('abort', () => void task.destroy());
+  return task.promise;
+}
+
+function createViewer(
+  { core, web }: Pdfjs,
+  pdf: PDFDocumentProxy,
+  { container, signal }: ViewOptions,
+): PDFViewer {
+  const eventBus = new web.EventBus();
+  const linkService = new web.PDFLinkService({
+    eventBus,
+    externalLinkTarget: web.LinkTarget.BLANK,
+    ignoreDestinationZoom: true,
+  });
+  const options = {
+    container,
+    eventBus,
+    linkService,
+    abortSignal: signal,
+    imageResourcesPath: pdfjsUrl('images/'),
+    // Forms show what was saved in them. Anything typed there could not be kept.
+    annotationMode: core.AnnotationMode.ENABLE,
+    annotationEditorMode: core.AnnotationEditorType.DISABLE,
+  };
+  const viewer = new web.PDFViewer(options);
+  linkService.setViewer(viewer);
+  linkService.setDocument(pdf);
+  viewer.setDocument(pdf);
+  signal.addEventListener('abort', () => viewer.setDocument(null as never));
+  return viewer;
+}
+
+async function readPageText(pdf: PDFDocumentProxy, pageNumber: number): Promise<string> {
+  const { items } = await (await pdf.getPage(pageNumber)).getTextContent({ disableNormalization: true });
+  return asSearchText(
+    items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join(''),
+  );
+}
+
+/** Brings a match to the middle, but never so far that a neighbouring page would take over the counter. */
+function scrollToRange(range: Range, page: HTMLElement, container: HTMLElement): void {
+  const [box, pageBox, view] = [range, page, container].map((part) => part.getBoundingClientRect()) as [
+    DOMRect,
+    DOMRect,
+    DOMRect,
+  ];
+  const centred = box.top - view.top - container.clientHeight / 2;
+  const lowest = pageBox.bottom - view.top - container.clientHeight;
+  container.scrollTop += Math.max(Math.min(centred, lowest), pageBox.top - view.top);
+  if (box.left < view.left || box.right > view.right) {
+    container.scrollLeft += (box.left + box.right - view.left - view.right) / 2;
+  }
+}
+
+/** Draws a PDF in `container`. Rejects with pdf.js's own error if the file will not open. */
+export async function showDocument(pdfjs: Pdfjs, options: ViewOptions): Promise<DocumentView> {
+  const { container, events, signal } = options;
+  const pdf = await openDocument(pdfjs, options);
+  const startPage = Math.min(options.startPage, pdf.numPages);
+  // The viewer lays all pages out at the first one's size until it has read them.
+  const [, opened] = await Promise.all([pdf.getPage(1), pdf.getPage(startPage).catch(() => pdf.getPage(1))]);
+  signal.throwIfAborted();
+  const viewer = createViewer(pdfjs, pdf, options);
+  const pageView = (page: number): PDFPageView => viewer.getPageView(page - 1) as PDFPageView;
+  const highlights = createHighlights();
+  let awaitedMatch: PdfMatch | null = null;
+
+  function goToPage(page: number): void {
+    const { scrollLeft } = container;
+    awaitedMatch = null;
+    viewer.currentPageNumber = page;
+    container.scrollLeft = scrollLeft;
+  }
+
+  /** False until the match's page has been drawn. */
+  function revealMatch(match: PdfMatch): boolean {
+    const range = highlights.setCurrent(match);
+    if (range === undefined) return false;
+    if (range) scrollToRange(range, pageView(match.onPage.page).div, container);
+    events.onMatchMarked(match, range !== null);
+    return true;
+  }
+
+  viewer.eventBus.on(
+    'textlayerrendered',
+    ({ source, pageNumber }: { source: PDFPageView; pageNumber: number }) => {
+      if (source.textLayer) highlights.addLayer(pageNumber, source.textLayer.div);
+      if (awaitedMatch?.onPage.page === pageNumber && revealMatch(awaitedMatch)) awaitedMatch = null;
+    },
+  );
+  signal.addEventListener('abort', () => highlights.clear());
+  watchSelection(container, (selection) => events.onSelection(selection), signal);
+
+  // Inside this event nothing has been drawn yet, so the start page is the first to be.
+  const setZoom = await new Promise<(zoom: number) => void>((resolve) =>
+    viewer.eventBus.on('pagesinit', () => {
+      pageView(opened.pageNumber).setPdfPage(opened);
+      viewer.scrollPageIntoView({ pageNumber: startPage });
+      resolve(controlZoom(viewer, pageView(opened.pageNumber), (zoom) => events.onZoom(zoom), signal));
+    }),
+  );
+  viewer.eventBus.on('pagechanging', ({ pageNumber }: { pageNumber: number }) => events.onPage(pageNumber));
+  events.onPage(viewer.currentPageNumber);
+
+  return {
+    goToPage,
+    setZoom,
+    showMatch(match) {
+      const { page } = match.onPage;
+      if (page > pdf.numPages) return;
+      if (page !== viewer.currentPageNumber) goToPage(page);
+      awaitedMatch = revealMatch(match) ? null : match;
+    },
+    setFound: (found) => highlights.setFound(found),
+    focus: () => container.focus({ preventScroll: true }),
+    readPageText: (page) => readPageText(pdf, page),
+    pageCount: pdf.numPages,
+  };
+}
