@@ -11,8 +11,8 @@ import {
 } from 'mediabunny';
 import type { JoinedAudio } from '../db/recordingDrafts';
 
-/** Less than this is a header, cut off before the first audio. */
-const SMALLEST_STREAM_BYTES = 200;
+/** Less than this is little more than a header, which a closing tab may have cut short. */
+const SMALLEST_STREAM_BYTES = 1024;
 const PACKETS_PER_TURN = 2000;
 
 /**
