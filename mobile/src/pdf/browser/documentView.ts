@@ -2,6 +2,7 @@ import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PDFPageView, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import type { FindResult, PdfMatch } from '../find';
 import type { SurfaceEvents, SurfaceHandle } from '../surface.types';
+import { addFormValues } from './formValues';
 import { createHighlights } from './highlights';
 import { asSearchText } from './layerMatches';
 import { pdfjsUrl } from './loadPdfjs';
@@ -13,6 +14,8 @@ export interface DocumentView extends Required<SurfaceHandle> {
   pageCount: number;
   setFound(found: FindResult | null): void;
 }
+
+type PageEvent = { pageNumber: number };
 
 interface ViewOptions {
   container: HTMLDivElement;
@@ -126,13 +129,18 @@ export async function showDocument(pdfjs: Pdfjs, options: ViewOptions): Promise<
     return true;
   }
 
-  viewer.eventBus.on(
-    'textlayerrendered',
-    ({ source, pageNumber }: { source: PDFPageView; pageNumber: number }) => {
-      if (source.textLayer) highlights.addLayer(pageNumber, source.textLayer.div);
-      if (awaitedMatch?.onPage.page === pageNumber && revealMatch(awaitedMatch)) awaitedMatch = null;
-    },
-  );
+  async function markLayer(page: number): Promise<void> {
+    const layer = pageView(page).textLayer?.div;
+    if (!layer) return;
+    await addFormValues(await pdf.getPage(page), layer);
+    highlights.addLayer(page, layer);
+    if (awaitedMatch?.onPage.page === page && revealMatch(awaitedMatch)) awaitedMatch = null;
+  }
+
+  viewer.eventBus.on('textlayerrendered', ({ pageNumber }: PageEvent) => {
+    // It fails only when the document has been closed meanwhile.
+    markLayer(pageNumber).catch(() => undefined);
+  });
   signal.addEventListener('abort', () => highlights.clear());
   watchSelection(container, (selection) => events.onSelection(selection), signal);
 
@@ -144,7 +152,7 @@ export async function showDocument(pdfjs: Pdfjs, options: ViewOptions): Promise<
       resolve(controlZoom(viewer, pageView(opened.pageNumber), (zoom) => events.onZoom(zoom), signal));
     }),
   );
-  viewer.eventBus.on('pagechanging', ({ pageNumber }: { pageNumber: number }) => events.onPage(pageNumber));
+  viewer.eventBus.on('pagechanging', ({ pageNumber }: PageEvent) => events.onPage(pageNumber));
   events.onPage(viewer.currentPageNumber);
 
   return {

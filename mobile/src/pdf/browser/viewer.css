@@ -30,3 +30,8 @@
 ::highlight(pdf-current-match) {
   background-color: rgb(249 115 22 / 0.45);
 }
+
+.textLayer .formValue {
+  padding: 0.15em;
+  font-family: sans-serif;
+}
