@@ -24,7 +24,9 @@ export const recordIdSchema = z.guid().toLowerCase();
 /** Always UTC with milliseconds after parsing, so that instants compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
-  .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()));
+  .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()))
+  // An offset can carry an instant past the year 9999, where it would no longer parse.
+  .regex(/^\d{4}-/, 'invalidDate');
 const timeOfDaySchema = z.iso.time('invalidTime').overwrite((time) => time.slice(0, 5));
 const countSchema = z.int().nonnegative();
 

@@ -3,9 +3,10 @@ import { covers } from '@class-notes/shared/notes/clock';
 import { mergeNotes } from '@class-notes/shared/notes/merge';
 import { exceedsNoteLimit, noteIdFor } from '@class-notes/shared/notes/note';
 import type { Note } from '@class-notes/shared/records';
+import { nextEditTime } from '@class-notes/shared/sync';
 import type { Transaction } from './library';
 import { followMoves, moveNoteAside, rehomeNote, type NotePlace } from './noteMoves';
-import { commitEdit, nextEditTime, requireRecord } from './records';
+import { commitEdit, requireRecord } from './records';
 import type { Sql } from './sql';
 import { selectRecords, selectRows } from './tables';
 
@@ -54,7 +55,7 @@ export async function writeSave(tx: Transaction, save: NoteSave): Promise<void> 
     userId: tx.userId,
     meetingId: place.meetingId,
     version: head?.version ?? 0,
-    updatedAt: nextEditTime(tx, head?.updatedAt),
+    updatedAt: nextEditTime(tx.now(), head?.updatedAt),
   };
   if (meetingId !== place.meetingId) note = await rehomeNote(tx, note, meetingId);
   if (!head || covers(save.clock, head.clock)) {

@@ -1,4 +1,5 @@
 import type { Entity } from '@class-notes/shared/records';
+import { nextEditTime } from '@class-notes/shared/sync';
 import { indexRecord } from '../search/indexer';
 import type { Environment, Transaction } from './library';
 import { Refusal } from './refusal';
@@ -58,18 +59,13 @@ export async function storeRecord<E extends Entity>(
   tx.announce(entity, record.id);
 }
 
-/** An edit must outrank the one it replaces, even on a device whose clock is behind. */
-export function nextEditTime(environment: Environment, previous: string | undefined): string {
-  return new Date(Math.max(environment.now(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
-}
-
 /** Writes the user's edit: the record, its search entry and its SyncOp. */
 export async function commitEdit<E extends Entity>(
   tx: Transaction,
   entity: E,
   record: LocalRecord<E>,
 ): Promise<LocalRecord<E>> {
-  const edited = { ...record, updatedAt: nextEditTime(tx, await findUpdatedAt(tx, entity, record.id)) };
+  const edited = { ...record, updatedAt: nextEditTime(tx.now(), await findUpdatedAt(tx, entity, record.id)) };
   await storeRecord(tx, entity, edited);
   await tx.run('INSERT OR REPLACE INTO sync_ops (id, entity, recordId, op) VALUES (?, ?, ?, ?)', [
     tx.newId(),

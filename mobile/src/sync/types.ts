@@ -29,5 +29,8 @@ export interface SyncEngine {
   retry(recordId: string): Promise<void>;
   /** Resolves once the file store holds this attachment or recording, or rejects with the reason. */
   fetchFile(recordId: string): Promise<void>;
+  /** Resolves when no round or transfer is under way. */
+  whenIdle(): Promise<void>;
+  /** Aborts all requests. Once it resolves, the engine no longer touches the library. */
   stop(): Promise<void>;
 }

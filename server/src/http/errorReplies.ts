@@ -6,7 +6,7 @@ import { Refusal } from '../refusal';
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
 
 /** Words the codes that the shared schemas give as messages. */
-function describeRule(rule: string): string {
+export function describeRule(rule: string): string {
   const [code, limit] = rule.split(':');
   if (code === 'required') return 'is required';
   if (code === 'invalidEmail') return 'is not an e-mail address';

@@ -3,6 +3,7 @@ export const SYNC_TABLES = `
 CREATE TABLE sync_ops (
   id TEXT NOT NULL, entity TEXT NOT NULL, recordId TEXT NOT NULL, op TEXT NOT NULL,
   attempts INTEGER NOT NULL DEFAULT 0, lastError TEXT, failed INTEGER NOT NULL DEFAULT 0,
+  nextAttemptAt INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (entity, recordId)
 );
 
@@ -19,4 +20,12 @@ CREATE TABLE local_files (
   recordId TEXT PRIMARY KEY, uploadState TEXT NOT NULL,
   attempts INTEGER NOT NULL DEFAULT 0, lastError TEXT, nextAttemptAt INTEGER NOT NULL DEFAULT 0
 );
+CREATE INDEX files_to_upload ON local_files (recordId) WHERE uploadState != 'uploaded';
+
+CREATE VIEW file_records AS
+  SELECT 'Attachment' AS entity, id, meetingId, kind, fileName AS name, sizeBytes, storagePath, expired, deleted
+  FROM attachments
+  UNION ALL
+  SELECT 'Recording', id, meetingId, 'recording', title, sizeBytes, storagePath, expired, deleted
+  FROM recordings;
 `;

@@ -1,0 +1,110 @@
+import { SUBJECT_NAME_MAX_CHARS } from '@class-notes/shared/limits';
+import { attachmentIdsIn } from '@class-notes/shared/notes/blocks';
+import { holdsUnseenText } from '@class-notes/shared/notes/merge';
+import { noteIdFor } from '@class-notes/shared/notes/note';
+import type { Entity, Meeting, Subject } from '@class-notes/shared/records';
+import { subjectNameKey } from '@class-notes/shared/subjectNames';
+import type { RecordChange } from '@class-notes/shared/sync';
+import { withEnding } from '@class-notes/shared/titles';
+import type { Batch } from './batch';
+
+const FILE_ENTITIES: Entity[] = ['Attachment', 'Recording'];
+
+/** Repairs what edits from different devices break when they meet. It runs once, after a push's ops. */
+export class Settlement {
+  private readonly meetingIds = new Set<string>();
+  /** Meetings whose own op has arrived. Until then, a file deleted with one is merely ahead of it. */
+  private readonly decidedMeetingIds = new Set<string>();
+  private readonly subjectIds = new Set<string>();
+  /** Subjects that took their name in this push, in order of arrival. */
+  private readonly newlyNamedIds = new Set<string>();
+
+  constructor(private readonly batch: Batch) {}
+
+  /** Call it before the change is stored. */
+  async watch({ entity, record }: RecordChange): Promise<void> {
+    if (entity === 'Subject') {
+      this.subjectIds.add(record.id);
+      const before = await this.batch.get(entity, record.id);
+      if (!before || before.deleted || before.name !== record.name) this.newlyNamedIds.add(record.id);
+    } else if (entity === 'Meeting') {
+      this.meetingIds.add(record.id);
+      this.decidedMeetingIds.add(record.id);
+    } else if (entity === 'TodoItem') this.subjectIds.add(record.subjectId);
+    else this.meetingIds.add(record.meetingId);
+  }
+
+  async run(): Promise<void> {
+    for (const id of this.meetingIds) await this.settleMeeting(id);
+    for (const id of this.subjectIds) await this.settleSubject(id);
+    if (this.newlyNamedIds.size > 0) await this.separateNames();
+  }
+
+  private async settleMeeting(id: string): Promise<void> {
+    const meeting = await this.batch.get('Meeting', id);
+    if (!meeting) return;
+    if (meeting.deleted) {
+      if (!(await this.holdsUnseenWork(meeting))) return;
+      await this.batch.amend('Meeting', meeting, { deleted: false, seenNoteClock: null });
+      this.decidedMeetingIds.add(id);
+    }
+    this.subjectIds.add(meeting.subjectId);
+    await this.restoreFiles(id);
+  }
+
+  private async holdsUnseenWork({ id, seenNoteClock }: Meeting): Promise<boolean> {
+    if ((await this.batch.childrenOf(id, FILE_ENTITIES, 'live')).length > 0) return true;
+    const note = await this.batch.get('Note', noteIdFor(id));
+    return note !== undefined && holdsUnseenText(note, seenNoteClock ?? {});
+  }
+
+  /** A live meeting gets back the files that were deleted with it, and those that its note still shows. */
+  private async restoreFiles(meetingId: string): Promise<void> {
+    const deletedFiles = await this.batch.childrenOf(meetingId, FILE_ENTITIES, 'deleted');
+    if (deletedFiles.length === 0) return;
+    const html = (await this.batch.get('Note', noteIdFor(meetingId)))?.contentHtml ?? '';
+    const shown = new Set(deletedFiles.some(({ id }) => html.includes(id)) ? attachmentIdsIn(html) : []);
+    const decided = this.decidedMeetingIds.has(meetingId);
+    for (const child of deletedFiles) {
+      if (!decided && !shown.has(child.id)) continue;
+      const entity = child.entity as 'Attachment' | 'Recording';
+      const file = await this.batch.get(entity, child.id);
+      if (file && (file.deletedWithMeeting ? decided : shown.has(file.id))) {
+        await this.batch.amend(entity, file, { deleted: false, deletedWithMeeting: false });
+      }
+    }
+  }
+
+  private async settleSubject(id: string): Promise<void> {
+    const subject = await this.batch.get('Subject', id);
+    if (!subject?.deleted) return;
+    if ((await this.batch.childrenOf(id, ['Meeting', 'TodoItem'], 'live')).length === 0) return;
+    await this.batch.amend('Subject', subject, { deleted: false });
+    this.newlyNamedIds.add(id);
+  }
+
+  private async separateNames(): Promise<void> {
+    const subjects = await this.batch.account.childrenOf(null, 'Subject');
+    const live = new Map(subjects.filter(({ deleted }) => !deleted).map((subject) => [subject.id, subject]));
+    const keyOfName = ({ name }: Subject): string => subjectNameKey(name);
+    const taken = new Set([...live.values()].filter(({ id }) => !this.newlyNamedIds.has(id)).map(keyOfName));
+    const clashing: Subject[] = [];
+    for (const id of this.newlyNamedIds) {
+      const subject = live.get(id);
+      if (!subject) continue;
+      if (taken.has(keyOfName(subject))) clashing.push(subject);
+      taken.add(keyOfName(subject));
+    }
+
+    const lastNumbers = new Map<string, number>();
+    for (const subject of clashing) {
+      let [name, number] = [subject.name, lastNumbers.get(keyOfName(subject)) ?? 1];
+      while (taken.has(subjectNameKey(name))) {
+        name = withEnding(subject.name, ` (${++number})`, SUBJECT_NAME_MAX_CHARS);
+      }
+      lastNumbers.set(keyOfName(subject), number);
+      taken.add(subjectNameKey(name));
+      await this.batch.amend('Subject', subject, { name });
+    }
+  }
+}
