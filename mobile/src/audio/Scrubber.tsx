@@ -21,6 +21,8 @@ export function Scrubber({ label, valueText, positionMs, durationMs, onSeek }: S
       minimumTrackTintColor={palette.accent}
       maximumTrackTintColor={palette.controlBorder}
       style={styles.slider}
+      // A screen reader moves the thumb without sliding.
+      onValueChange={(chosenMs) => heldMs === null && onSeek(chosenMs)}
       onSlidingStart={() => setHeldMs(positionMs)}
       onSlidingComplete={(chosenMs) => {
         setHeldMs(null);
