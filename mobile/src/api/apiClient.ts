@@ -15,7 +15,7 @@ import {
   type PushOp,
   type PushReply,
 } from '@class-notes/shared/sync';
-import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 import { errorOfReply, noReply } from './apiError';
 import { guardAgainstStall, SYSTEM_TIMERS, type Timers } from './stallGuard';
@@ -28,8 +28,6 @@ export interface ApiOptions {
   serverUrl: string;
   token?: string | null;
   timers?: Timers;
-  /** Replaces the network. */
-  adapter?: AxiosAdapter;
 }
 
 /** Every call rejects with an `ApiError`. */
@@ -48,14 +46,9 @@ export interface ApiClient {
   addressOf(path: string): { url: string; headers: Record<string, string> };
 }
 
-export function createApiClient({
-  serverUrl,
-  token,
-  timers = SYSTEM_TIMERS,
-  adapter,
-}: ApiOptions): ApiClient {
+export function createApiClient({ serverUrl, token, timers = SYSTEM_TIMERS }: ApiOptions): ApiClient {
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
-  const http = axios.create({ baseURL: serverUrl, validateStatus: null, adapter });
+  const http = axios.create({ baseURL: serverUrl, validateStatus: null });
   http.interceptors.request.use((request) => {
     request.headers.set(headers);
     return request;

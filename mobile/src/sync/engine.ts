@@ -15,6 +15,7 @@ import { createUploadQueue } from './uploads';
 const IDLE_INTERVAL_MS = 15_000;
 /** After a PDF's upload, pulls start this close together and spread out until its text has come. */
 const FIRST_TEXT_WAIT_MS = 200;
+const DISK_FULL_REMINDER_MS = 10 * 60_000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
 export interface SyncEngineOptions {
@@ -40,7 +41,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   let conditions: { online: boolean; inFront: boolean } | undefined;
   let status: SyncStatus = { reachable: true, catchingUp: null };
   let intervalMs = IDLE_INTERVAL_MS;
-  let toldDiskFull = false;
+  let toldDiskFullAt = -Infinity;
+  let outages = 0;
   let stopTimer: (() => void) | undefined;
   let lastRound = library.write(resetInterruptedUploads).catch(report);
   let nextRound: { mustPull: boolean } | undefined;
@@ -49,6 +51,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const downloads = createDownloads(context, isOnline);
   const uploads = createUploadQueue(context, {
     isConnected: () => isOnline() && status.reachable,
+    countOutages: () => outages,
     checkConnection: () => requestRound(true),
     onError: report,
     onUploaded(recordId) {
@@ -65,6 +68,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   function setStatus(fields: Partial<SyncStatus>): void {
     const next = { ...status, ...fields };
     if (stopper.signal.aborted || JSON.stringify(next) === JSON.stringify(status)) return;
+    if (status.reachable && !next.reachable) outages++;
     status = next;
     listener.onStatus(status);
   }
@@ -83,8 +87,9 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       halt();
       listener.onSignedOut(error.code === 'account-deleted' ? 'account-deleted' : 'expired');
     } else if (isDiskFull(error)) {
-      if (!toldDiskFull) listener.onNotice({ kind: 'diskFull' });
-      toldDiskFull = true;
+      if (library.now() - toldDiskFullAt < DISK_FULL_REMINDER_MS) return;
+      toldDiskFullAt = library.now();
+      listener.onNotice({ kind: 'diskFull' });
     } else console.warn('Sync failed', error);
   }
 
@@ -111,7 +116,6 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
         setStatus({ reachable: isOnline(), catchingUp });
         uploads.advance();
       });
-      toldDiskFull = false;
     } catch (error) {
       report(error);
       setStatus({ catchingUp: null });

@@ -17,6 +17,7 @@ const PARALLEL_UPLOADS = 2;
 
 interface UploadHost {
   isConnected(): boolean;
+  countOutages(): number;
   /** Runs a round of sync, which finds out whether the server can be reached and the token still holds. */
   checkConnection(): Promise<void>;
   onUploaded(recordId: string): void;
@@ -38,6 +39,7 @@ export function createUploadQueue(context: SyncContext, host: UploadHost): Uploa
   cancel.addEventListener('abort', () => stopTimer?.());
 
   async function attempt(upload: WaitingUpload): Promise<void> {
+    const outagesBefore = host.countOutages();
     const file = await library.write(async (tx) => {
       await markUploading(tx, upload.id);
       return findFileRecord(tx, upload.id);
@@ -54,9 +56,10 @@ export function createUploadQueue(context: SyncContext, host: UploadHost): Uploa
       // Time offline counts no failure, and neither does a sign-in that has run out.
       if (error.status === null || error.status === 401 || error.code === 'not-ours')
         await host.checkConnection();
+      const counts = host.isConnected() && host.countOutages() === outagesBefore;
       const failure = { message: error.message, refused: isRefusal(error) };
       await library.write((tx) =>
-        host.isConnected() ? markUploadFailure(tx, upload, failure) : markUploadPaused(tx, file.id),
+        counts ? markUploadFailure(tx, upload, failure) : markUploadPaused(tx, file.id),
       );
     }
   }

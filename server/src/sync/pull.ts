@@ -9,8 +9,8 @@ const PAGE_MAX_BYTES = 512 * 1024;
 /** One page of changes, as JSON. Records are stored as JSON, so none is parsed on the way out. */
 export async function pullPage(db: Db, userId: string, { since, count }: PullQuery): Promise<string> {
   const epoch = await readEpoch(db);
-  const after = (stamp: number) =>
-    db.selectFrom('records').where('userId', '=', userId).where('stamp', '>', stamp);
+  const records = db.selectFrom('records').where('userId', '=', userId);
+  const after = (stamp: number): typeof records => records.where('stamp', '>', stamp);
   const firstStamp = since ? Date.parse(since) : 0;
   const sizes = await after(firstStamp)
     .select(['stamp', 'bodyBytes'])

@@ -58,6 +58,7 @@ export function parseBlocks(html: string): Block[] {
   function finish(): void {
     if (current) blocks.push(finishBlock(html, current, openTags));
     current = null;
+    for (const name of openTags.splice(0)) openCounts.delete(name);
   }
 
   function extend({ start, end }: Span, loose: boolean): OpenBlock {
@@ -94,6 +95,8 @@ export function parseBlocks(html: string): Block[] {
       finish();
       blocks.push(frame('</section>'));
     }
+    // A stray one would close the paragraph that loose text is put into.
+    if (name === 'p' && current?.loose && !openCounts.get(name)) finish();
     if (!current || !openCounts.get(name)) return;
     for (let closed; closed !== name;) {
       closed = openTags.pop() ?? name;
