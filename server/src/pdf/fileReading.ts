@@ -4,7 +4,7 @@ import type { FairPool } from './fairPool';
 import type { PageRange, PdfiumPage, PdfSource, Slice } from './messages';
 import type { PdfiumThread } from './pdfium/thread';
 import { runPdfjs } from './pdfjs/process';
-import { readsBetter } from './text/secondReading';
+import { doubtfulPages, readsBetter } from './text/secondReading';
 
 const SLICE_MAX_PAGES = 32;
 /** Each thread parses the fonts anew, which fewer pages than this do not repay. */
@@ -103,8 +103,7 @@ export class FileReading {
 
   private async readWithPdfjs(): Promise<void> {
     if (this.pageCount === 'password') return;
-    const doubtful = this.pages.flatMap((page, index) => (!page || page.unmappedCodes ? index : []));
-    const wanted = this.pageCount === 'damaged' ? null : doubtful;
+    const wanted = this.pageCount === 'damaged' ? null : doubtfulPages(this.pages);
     if (wanted?.length === 0) return;
 
     await this.takeTurn((_idleThread, checkTime) =>

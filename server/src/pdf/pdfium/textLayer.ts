@@ -1,5 +1,6 @@
-import type { Glyphs, Place } from '../text/glyphs';
+import type { Glyphs, Place, Span } from '../text/glyphs';
 import type { Engine } from './engine';
+import { findSpan } from './spans';
 
 const DIRECTION_SAMPLES = 15;
 
@@ -46,6 +47,10 @@ export class TextLayer implements Glyphs {
     return this.engine.call.FPDFText_GetFontInfo(this.handle, index, 0, 0, 0) <= 1;
   }
 
+  spanAt(index: number): Span | undefined {
+    return findSpan(this.engine, this.engine.call.FPDFText_GetTextObject(this.handle, index));
+  }
+
   placeOf(index: number): Place {
     const { call, runtime, scratch } = this.engine;
     const [a, b, c, d] = this.matrixAt(index);
@@ -70,6 +75,7 @@ export class TextLayer implements Glyphs {
       end: Math.max(...ends),
       baseline: y * cos - x * sin,
       size,
+      span: this.spanAt(index),
     };
   }
 

@@ -15,7 +15,7 @@ const LETTER = /^[\p{Lu}\p{Ll}]/u;
 /** How many glyphs away an accent's letter is sought: a line's worth. */
 const REACH = 120;
 
-export const ACCENT = new RegExp(`[\\u0300-\\u036F${Object.keys(COMBINING_FORMS).join('')}]`);
+const ACCENTS = new RegExp(`[\\u0300-\\u036F${Object.keys(COMBINING_FORMS).join('')}]`, 'g');
 
 function findLetterUnder(accentAt: number, pieces: string[], glyphs: Glyphs): number | undefined {
   const accent = glyphs.placeOf(accentAt);
@@ -48,19 +48,17 @@ function closeGap(accentAt: number, pieces: string[], glyphs: Glyphs): void {
 }
 
 /** Moves each accent onto the letter that it is drawn over or under. */
-export function attachAccents(pieces: string[], glyphs: Glyphs): void {
+export function attachAccents(pieces: string[], flat: string, glyphs: Glyphs): void {
   const attached: number[] = [];
-  pieces.forEach((piece, accentAt) => {
-    if (piece.length !== 1 || !ACCENT.test(piece)) return;
-    const isSpacing = piece in COMBINING_FORMS;
-    // A combining mark straight after a letter is where Unicode wants it.
-    const isInPlace = !isSpacing && !isBlank(pieces[accentAt - 1] ?? '');
-    const letterAt = isInPlace ? accentAt - 1 : findLetterUnder(accentAt, pieces, glyphs);
-    if (letterAt === undefined) return;
+  for (const { index: accentAt, 0: accent } of flat.matchAll(ACCENTS)) {
+    // A combining mark that follows a letter is already where Unicode wants it.
+    if (!(accent in COMBINING_FORMS) && !isBlank(flat[accentAt - 1] ?? '')) continue;
+    const letterAt = findLetterUnder(accentAt, pieces, glyphs);
+    if (letterAt === undefined) continue;
     const letter = pieces[letterAt]!;
-    pieces[letterAt] = (DOTTED_FORMS[letter] ?? letter) + (COMBINING_FORMS[piece] ?? piece);
+    pieces[letterAt] = (DOTTED_FORMS[letter] ?? letter) + (COMBINING_FORMS[accent] ?? accent);
     pieces[accentAt] = '';
     attached.push(accentAt);
-  });
+  }
   for (const accentAt of attached) closeGap(accentAt, pieces, glyphs);
 }

@@ -1,11 +1,12 @@
 import type { PdfiumPage } from '../messages';
-import { ACCENT, attachAccents } from './accents';
+import { attachAccents } from './accents';
 import { SOFT_HYPHEN, UNKNOWN_GLYPH, type Glyphs } from './glyphs';
+import { removeRepeatedSpans, removeShadowLigatures } from './repeats';
 import { RIGHT_TO_LEFT, reorderRightToLeft } from './rightToLeft';
+import { removeFalseBlanks } from './spacing';
 import { tidyText } from './tidy';
 
-/** A page is garbled once this many of its glyphs, and this share of them, have no Unicode. */
-const GARBLED_MIN_GLYPHS = 8;
+/** A page is garbled once this share of its glyphs has no Unicode. */
 const GARBLED_MIN_SHARE = 0.1;
 const ADOBE_VARIANTS = { first: 0xf721, last: 0xf7ff, offset: 0xf700 };
 const TEX_SHARP_S = 0xff;
@@ -46,13 +47,14 @@ export function composeText(glyphs: Glyphs): Omit<PdfiumPage, 'annotationText'> 
     }
   }
 
-  let text = pieces.join('');
-  if (ACCENT.test(text)) {
-    attachAccents(pieces, glyphs);
-    text = pieces.join('');
-  }
-  if (RIGHT_TO_LEFT.test(text)) text = reorderRightToLeft(pieces, glyphs);
+  const joined = pieces.join('');
+  const flat = joined.length === pieces.length ? joined : pieces.map((piece) => piece[0]).join('');
+  removeShadowLigatures(pieces, flat, glyphs);
+  removeRepeatedSpans(pieces, flat, glyphs);
+  removeFalseBlanks(pieces, flat, glyphs);
+  attachAccents(pieces, flat, glyphs);
+  const text = RIGHT_TO_LEFT.test(flat) ? reorderRightToLeft(pieces, flat, glyphs) : pieces.join('');
 
-  const isGarbled = unmappedCodes.length >= Math.max(GARBLED_MIN_GLYPHS, GARBLED_MIN_SHARE * glyphs.count);
+  const isGarbled = unmappedCodes.length > GARBLED_MIN_SHARE * glyphs.count;
   return { text: tidyText(text), ...(isGarbled && { unmappedCodes }) };
 }

@@ -1,15 +1,26 @@
 // PDFium turns Arabic and Hebrew round piece by piece. That swaps words in mixed lines, reverses ligatures and
 // leaves spaces inside words. So these lines are read again from where their glyphs stand.
-import { hasWordGap, isBlank, middleOf, shareLine, type Glyphs, type Place } from './glyphs';
+import {
+  gapBetween,
+  hasWordGap,
+  isBlank,
+  middleOf,
+  shareLine,
+  WORD_GAP,
+  writesSpaces,
+  type Glyphs,
+  type Place,
+} from './glyphs';
 
 export const RIGHT_TO_LEFT =
   /[\u05D0-\u05F2\u0620-\u064A\u066E-\u06D3\u0750-\u077F\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const MARK = /^\p{M}+$/u;
 const LETTER = /\p{L}/u;
+const LATIN = /^[A-Za-z]+$/;
 const DIGIT = /\p{N}/u;
 /** Ligatures that PDFium expands from one code point, in the right order. */
 const IN_ORDER = /^(?:\u0644[\u0622\u0623\u0625\u0627]|\u0627\u0644\u0644\u0647)$/;
-const MIRRORED: Record<string, string> = { '(': ')', ')': '(', '[': ']', ']': '[', '{': '}', '}': '{' };
+const MIRRORED: Record<string, string> = { '(': ')', ')': '(', '[': ']', ']': '[' };
 
 interface Cluster {
   text: string;
@@ -30,45 +41,65 @@ function splitLines(pieces: string[], places: (Place | undefined)[]): number[][]
   return lines;
 }
 
-/** Joins the characters of each ligature, and puts them in reading order. */
-function joinLigatures(characters: Cluster[]): Cluster[] {
+function belongTogether(a: Cluster, b: Cluster): boolean {
+  if (a.place.span ?? b.place.span) return a.place.span?.id === b.place.span?.id;
+  if (isBlank(a.text) || isBlank(b.text)) return false;
+  const isOneWord =
+    LATIN.test(a.text.slice(-1) + b.text) && Math.abs(gapBetween(a.place, b.place)) < WORD_GAP;
+  return isOneWord || a.place.origin === b.place.origin;
+}
+
+/** Joins the characters of each ligature or cluster, in reading order, and those of each Latin word. */
+function joinClusters(characters: Cluster[]): Cluster[] {
   const clusters: Cluster[] = [];
   for (const { text, place } of characters) {
     const last = clusters.at(-1);
-    const isSameGlyph = last?.place.start === place.start && last.place.end === place.end;
-    if (isSameGlyph && !isBlank(text) && !isBlank(last.text)) last.text += text;
-    else clusters.push({ text, place });
+    if (last && belongTogether(last, { text, place })) {
+      last.text += text;
+      last.place.start = Math.min(last.place.start, place.start);
+      last.place.end = Math.max(last.place.end, place.end);
+    } else clusters.push({ text, place: { ...place } });
   }
   for (const cluster of clusters) {
-    if (cluster.text.length > 1 && RIGHT_TO_LEFT.test(cluster.text) && !IN_ORDER.test(cluster.text)) {
-      cluster.text = [...cluster.text].reverse().join('');
+    const { text, place } = cluster;
+    if (place.span) cluster.text = place.span.text;
+    else if (text.length > 1 && RIGHT_TO_LEFT.test(text)) {
+      const letters = text.replace(/\P{L}/gu, '');
+      cluster.text =
+        (IN_ORDER.test(letters) ? letters : [...letters].reverse().join('')) + text.replace(/\p{L}/gu, '');
     }
   }
   return clusters;
 }
 
 /** The line's letters from left to right, each with its marks, and a space wherever one shows. */
-function visualOrder(characters: Cluster[]): string[] {
-  const clusters = joinLigatures(characters).sort((a, b) => middleOf(a.place) - middleOf(b.place));
+function visualOrder(characters: Cluster[], hasWrittenSpaces: boolean): string[] {
+  const clusters = joinClusters(characters).sort((a, b) => middleOf(a.place) - middleOf(b.place));
   const units: string[] = [];
-  let previous: Cluster | undefined;
-  let previousAt = -1;
-  let waiting: Cluster[] = [];
+  let previous: { place: Place; at: number } | undefined;
+  let between: Cluster[] = [];
   for (const cluster of clusters) {
     if (isBlank(cluster.text) || MARK.test(cluster.text)) {
-      waiting.push(cluster);
+      between.push(cluster);
       continue;
     }
-    if (previous && hasWordGap(previous.place, cluster.place)) units.push(' ');
-    units.push(cluster.text);
-    for (const { text, place } of waiting) {
-      if (isBlank(text)) continue;
-      units[previous && middleOf(place) < previous.place.end ? previousAt : units.length - 1] += text;
+    const marks = between.filter(({ text }) => !isBlank(text));
+    const lacksSpace = hasWrittenSpaces && marks.length === between.length;
+    if (previous && hasWordGap(previous.place, cluster.place, lacksSpace)) units.push(' ');
+    const at = units.push(cluster.text) - 1;
+    for (const { text, place } of marks) {
+      units[previous && middleOf(place) < previous.place.end ? previous.at : at] += text;
     }
-    [previous, previousAt, waiting] = [cluster, units.length - 1, []];
+    [previous, between] = [{ place: cluster.place, at }, []];
   }
   return units;
 }
+
+/** Files and PDFium each may have mirrored a bracket, so its side of the word decides which way it faces. */
+const faceBrackets = (line: string): string =>
+  line
+    .replace(/(?<=^| )[)\]](?=[\p{L}\p{N}])/gu, (bracket) => MIRRORED[bracket]!)
+    .replace(/(?<=[\p{L}\p{M}\p{N}])[([](?=$|[ .,:\u060C])/gu, (bracket) => MIRRORED[bracket]!);
 
 /** Undoes the bidirectional algorithm (UAX #9) for one line without nesting. */
 function logicalOrder(units: string[]): string {
@@ -107,7 +138,8 @@ function logicalOrder(units: string[]): string {
   ).join('');
 }
 
-export function reorderRightToLeft(pieces: string[], glyphs: Glyphs): string {
+export function reorderRightToLeft(pieces: string[], flat: string, glyphs: Glyphs): string {
+  const hasWrittenSpaces = writesSpaces(flat, glyphs);
   const places = pieces.map((piece, at) =>
     piece && !glyphs.isInferred(at) ? glyphs.placeOf(at) : undefined,
   );
@@ -115,7 +147,7 @@ export function reorderRightToLeft(pieces: string[], glyphs: Glyphs): string {
     const asRead = line.map((index) => pieces[index]).join('');
     if (!RIGHT_TO_LEFT.test(asRead)) return asRead;
     const characters = line.flatMap((at) => (places[at] ? { text: pieces[at]!, place: places[at] } : []));
-    return `\n${logicalOrder(visualOrder(characters))}\n`;
+    return `\n${faceBrackets(logicalOrder(visualOrder(characters, hasWrittenSpaces)))}\n`;
   });
   return lines.join('');
 }
