@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFeedback } from '../hooks/useFeedback';
-import { describeError } from '../i18n/describeError';
+import { useRequest } from '../hooks/useRequest';
 import { SPACE } from '../theme/tokens';
 import { Button } from './Button';
 import { ErrorText } from './Field';
@@ -33,8 +33,8 @@ export function FormBody<Values extends FieldValues, Parsed, Saved>({
   const insets = useSafeAreaInsets();
   const { confirm } = useFeedback();
   const [saved, setSaved] = useState<Saved>();
-  const [failure, setFailure] = useState<string>();
-  const { isDirty, isSubmitting } = form.formState;
+  const { isBusy, failure, send } = useRequest();
+  const { isDirty } = form.formState;
   const isDone = saved !== undefined;
 
   usePreventRemove(isDirty && !isDone, ({ data }) => {
@@ -48,11 +48,7 @@ export function FormBody<Values extends FieldValues, Parsed, Saved>({
   }, [saved]);
 
   function submit(): void {
-    if (isSubmitting || isDone) return;
-    setFailure(undefined);
-    form
-      .handleSubmit(async (values) => setSaved(await save(values)))()
-      .catch((error: unknown) => setFailure(describeError(error)));
+    if (!isDone) send(form.handleSubmit(async (values) => setSaved(await save(values))));
   }
 
   return (
@@ -62,7 +58,7 @@ export function FormBody<Values extends FieldValues, Parsed, Saved>({
     >
       {children(submit)}
       {failure && <ErrorText message={failure} />}
-      <Button testID="save" label={t('common.save')} busy={isSubmitting} onPress={submit} />
+      <Button testID="save" label={t('common.save')} busy={isBusy} onPress={submit} />
     </ScrollView>
   );
 }

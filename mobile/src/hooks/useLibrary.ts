@@ -1,10 +1,15 @@
 import { createContext, useContext } from 'react';
+import type { ApiClient } from '../api/client';
 import type { Library } from '../db/library';
+import type { SignOutReason } from '../store/accountSlice';
 import type { SyncEngine } from '../sync/types';
 
 export interface OpenAccount {
   library: Library;
   sync: SyncEngine;
+  api: ApiClient;
+  /** Goes to Sign-in. Unless the token has only expired, it first clears this device's copy. */
+  leave: (reason: SignOutReason | null) => Promise<void>;
 }
 
 export const OpenAccountContext = createContext<OpenAccount | null>(null);

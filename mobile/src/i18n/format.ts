@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { MEGABYTE } from '@class-notes/shared/limits';
+import type { MeetingInput } from '@class-notes/shared/records';
 
 const SIZE_UNITS = [
   { name: 'GB', bytes: 1024 * MEGABYTE },
@@ -38,4 +39,10 @@ export function formatDuration(durationMs: number): string {
 /** The device's day, as records store it. */
 export function toDayValue(date: Date): string {
   return format(date, 'yyyy-MM-dd');
+}
+
+/** `Mon, 11 Jan 2027 · 9:00 – 10:30`, with whichever times the meeting has. */
+export function formatMeetingTime({ date, startTime, endTime }: Omit<MeetingInput, 'title'>): string {
+  const [start, end] = [startTime, endTime].map((time) => (time ? formatTime(time) : ''));
+  return [formatDay(date), end ? `${start} – ${end}`.trim() : start].filter(Boolean).join(' · ');
 }

@@ -1,0 +1,7 @@
+import { useSyncConditions } from '../hooks/useSyncConditions';
+
+/** The work that goes on, whatever the screen, while an account is open. */
+export function AccountTasks(): null {
+  useSyncConditions();
+  return null;
+}

@@ -1,0 +1,48 @@
+import type { Credentials, ServerInfo } from '@class-notes/shared/accounts';
+import { useDispatch } from 'react-redux';
+import { storageNameOf } from '../account/deviceAccount';
+import { confirmReset, fetchServerInfo, requestReset, signIn, signUp } from '../api/account';
+import { createApiClient } from '../api/client';
+import { host } from '../platform/host';
+import { tokenStore } from '../platform/tokenStore';
+import { serverChosen, signedIn } from '../store/accountSlice';
+import { useAppSelector } from '../store/hooks';
+
+export function useChosenServer(): string | null {
+  return useAppSelector((state) => host.ownServerUrl ?? state.account.serverUrl);
+}
+
+/** Checks that a Class Notes server answers at the address, and remembers it. */
+export function useServerChoice(): (serverUrl: string) => Promise<void> {
+  const dispatch = useDispatch();
+  return async (serverUrl) => {
+    await fetchServerInfo(createApiClient({ serverUrl }));
+    dispatch(serverChosen(serverUrl));
+  };
+}
+
+interface SignInCalls {
+  enter(way: 'signIn' | 'signUp', credentials: Credentials): Promise<void>;
+  /** Resolves to what the server offers, since one without mail sends nothing. */
+  askForReset(email: string): Promise<ServerInfo>;
+  setNewPassword(token: string, password: string): Promise<void>;
+}
+
+export function useSignIn(): SignInCalls {
+  const dispatch = useDispatch();
+  const serverUrl = useChosenServer() ?? '';
+  const api = createApiClient({ serverUrl });
+  return {
+    async enter(way, credentials) {
+      const { token, user } = await (way === 'signIn' ? signIn : signUp)(api, credentials);
+      await tokenStore.write(storageNameOf(serverUrl, user), token);
+      dispatch(signedIn(user));
+    },
+    async askForReset(email) {
+      const info = await fetchServerInfo(api);
+      if (info.sendsMail) await requestReset(api, email);
+      return info;
+    },
+    setNewPassword: (token, password) => confirmReset(api, { token, password }),
+  };
+}
