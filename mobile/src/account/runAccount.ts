@@ -1,6 +1,6 @@
 import type { AccountUser } from '@class-notes/shared/accounts';
 import type { Dispatch } from '@reduxjs/toolkit';
-import { createApiClient } from '../api/client';
+import { createApiClient } from '../api/apiClient';
 import type { Toast } from '../hooks/useFeedback';
 import type { OpenAccount } from '../hooks/useLibrary';
 import { i18n } from '../i18n';
@@ -79,6 +79,8 @@ function connect(device: DeviceAccount, run: AccountRun): (erase: boolean) => Pr
     onStep({ step: 'busy' });
     try {
       await close(reason !== 'expired');
+      // Offline, the token cannot be revoked. The device has dropped it, and it expires unused.
+      if (reason === null) api.signOut().catch(() => undefined);
       dispatch(signedOut(reason));
     } catch (error) {
       onStep({ step: 'failed', message: describeError(error) });

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { ApiClient } from '../api/client';
+import type { ApiClient } from '../api/apiClient';
 import type { Library } from '../db/library';
 import type { SignOutReason } from '../store/accountSlice';
 import type { SyncEngine } from '../sync/types';

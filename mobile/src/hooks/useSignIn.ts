@@ -1,8 +1,9 @@
 import type { Credentials, ServerInfo } from '@class-notes/shared/accounts';
 import { useDispatch } from 'react-redux';
 import { storageNameOf } from '../account/deviceAccount';
-import { confirmReset, fetchServerInfo, requestReset, signIn, signUp } from '../api/account';
-import { createApiClient } from '../api/client';
+import { createApiClient } from '../api/apiClient';
+import { ApiError } from '../api/apiError';
+import { Refusal } from '../db/refusal';
 import { host } from '../platform/host';
 import { tokenStore } from '../platform/tokenStore';
 import { serverChosen, signedIn } from '../store/accountSlice';
@@ -16,7 +17,12 @@ export function useChosenServer(): string | null {
 export function useServerChoice(): (serverUrl: string) => Promise<void> {
   const dispatch = useDispatch();
   return async (serverUrl) => {
-    await fetchServerInfo(createApiClient({ serverUrl }));
+    await createApiClient({ serverUrl })
+      .info()
+      .catch((error: unknown) => {
+        const hasAnswered = error instanceof ApiError && error.status !== null;
+        throw new Refusal(hasAnswered ? 'serverNotOurs' : 'serverUnreachable', { serverUrl });
+      });
     dispatch(serverChosen(serverUrl));
   };
 }
@@ -34,15 +40,15 @@ export function useSignIn(): SignInCalls {
   const api = createApiClient({ serverUrl });
   return {
     async enter(way, credentials) {
-      const { token, user } = await (way === 'signIn' ? signIn : signUp)(api, credentials);
+      const { token, user } = await api[way](credentials);
       await tokenStore.write(storageNameOf(serverUrl, user), token);
       dispatch(signedIn(user));
     },
     async askForReset(email) {
-      const info = await fetchServerInfo(api);
-      if (info.sendsMail) await requestReset(api, email);
+      const info = await api.info();
+      if (info.sendsMail) await api.requestReset(email);
       return info;
     },
-    setNewPassword: (token, password) => confirmReset(api, { token, password }),
+    setNewPassword: (token, password) => api.confirmReset(token, password),
   };
 }

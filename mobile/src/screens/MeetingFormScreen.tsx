@@ -1,7 +1,7 @@
 import { meetingInputSchema, type Meeting, type MeetingInput } from '@class-notes/shared/records';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '../components/DateTimeField';
@@ -12,7 +12,6 @@ import { FormTextField } from '../components/TextField';
 import { createMeeting, editMeeting } from '../db/meetings';
 import { useLibrary } from '../hooks/useLibrary';
 import { useMeeting, useMeetings } from '../hooks/useRecords';
-import { describeRule } from '../i18n/describeError';
 import { toDayValue } from '../i18n/format';
 import type { RouteProps } from '../navigation/routes';
 import { SPACE } from '../theme/tokens';
@@ -62,23 +61,7 @@ function MeetingFields({ initial: { title, date, startTime, endTime }, ...props 
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(meetingInputSchema), defaultValues: { title, date, startTime, endTime } });
 
-  const picker = (name: 'date' | 'startTime' | 'endTime', testID: string): ReactElement => (
-    <Controller
-      control={form.control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <DateTimeField
-          testID={testID}
-          mode={name === 'date' ? 'date' : 'time'}
-          clearable={name !== 'date'}
-          label={t(`meetings.${name}`)}
-          value={field.value ?? null}
-          error={describeRule(fieldState.error?.message)}
-          onChange={field.onChange}
-        />
-      )}
-    />
-  );
+  const time = { control: form.control, mode: 'time', clearable: true, style: styles.time } as const;
 
   return (
     <FormBody form={form} {...props}>
@@ -93,10 +76,10 @@ function MeetingFields({ initial: { title, date, startTime, endTime }, ...props 
             selectTextOnFocus
             onSubmitEditing={submit}
           />
-          {picker('date', 'meeting-date')}
+          <DateTimeField testID="meeting-date" control={form.control} name="date" mode="date" label={t('meetings.date')} />
           <View style={styles.times}>
-            <View style={styles.time}>{picker('startTime', 'meeting-start')}</View>
-            <View style={styles.time}>{picker('endTime', 'meeting-end')}</View>
+            <DateTimeField testID="meeting-start" name="startTime" label={t('meetings.startTime')} {...time} />
+            <DateTimeField testID="meeting-end" name="endTime" label={t('meetings.endTime')} {...time} />
           </View>
         </>
       )}
