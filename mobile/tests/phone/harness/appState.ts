@@ -1,0 +1,14 @@
+const listeners = new Set();
+
+/** Stands in for React Native's AppState. */
+export const appState = {
+  currentState: 'active',
+  addEventListener(type, listener) {
+    if (type === 'change') listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  },
+  moveTo(state) {
+    appState.currentState = state;
+    [...listeners].forEach((listener) => listener(state));
+  },
+};
