@@ -7,6 +7,7 @@ import { build, type BuildOptions } from 'esbuild';
 import { getManifest } from 'workbox-build';
 import { exportWithExpo } from './expoExport';
 import { inProject } from './paths';
+import { buildPdfViewerAssets } from './pdfViewer';
 
 const COMPRESSIBLE = /\.(html|m?js|css|json|wasm|ttf|pfb)$/;
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
@@ -49,6 +50,7 @@ export async function buildWeb(): Promise<void> {
     await copyFile(inProject('mobile/assets', icon), join(folder, icon));
   }
   await addSqliteWorker(folder);
+  await buildPdfViewerAssets(folder);
   await addServiceWorker(folder);
   const files = await readdir(folder, { recursive: true });
   await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map((file) => precompress(join(folder, file))));

@@ -1,7 +1,9 @@
+import { useRecordingRecovery } from '../hooks/useRecordingRecovery';
 import { useSyncConditions } from '../hooks/useSyncConditions';
 
 /** The work that goes on, whatever the screen, while an account is open. */
 export function AccountTasks(): null {
   useSyncConditions();
+  useRecordingRecovery();
   return null;
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useShortcut } from '../hooks/useShortcut';
 import { host } from '../platform/host';
 import { MeetingFormScreen } from '../screens/MeetingFormScreen';
+import { PdfViewerScreen } from '../screens/PdfViewerScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -65,6 +66,7 @@ export function AppNavigator(): ReactElement {
 
       <Stack.Screen name="MeetingForm" component={MeetingFormScreen} />
 
+      <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </ScreenStack>
   );
