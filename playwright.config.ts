@@ -18,7 +18,11 @@ export default defineConfig({
   },
   // A test tagged @phone or @desktop runs at that size alone.
   projects: [
-    { name: 'phone', grepInvert: /@desktop/, use: { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true } },
+    {
+      name: 'phone',
+      grepInvert: /@desktop/,
+      use: { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true },
+    },
     { name: 'desktop', grepInvert: /@phone/, use: { viewport: { width: 1366, height: 850 } } },
   ],
 });

@@ -23,7 +23,10 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/phone/harness/setUp.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   moduleNameMapper: {
-    '^lucide-react-native/icons/(.*)$': join(__dirname, '../node_modules/lucide-react-native/dist/cjs/icons/$1.js'),
+    '^lucide-react-native/icons/(.*)$': join(
+      __dirname,
+      '../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    ),
     // Jest has no native networking, so requests go through Node's.
     '^axios$': require.resolve('axios'),
   },

@@ -29,7 +29,11 @@ async function checkServing(url: string): Promise<void> {
   pdf.addPage().drawText('telomere', { x: 50, y: 400 });
   const body = new FormData();
   body.append('file', new Blob([new Uint8Array(await pdf.save())]));
-  const reply = await fetch(`${url}/files/pdf-text`, { method: 'POST', headers: { authorization: `Bearer ${token}` }, body });
+  const reply = await fetch(`${url}/files/pdf-text`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}` },
+    body,
+  });
   assert.match(await reply.text(), /telomere/);
 }
 

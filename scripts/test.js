@@ -11,4 +11,5 @@ function installBrowser() {
 
 installIfStale();
 installBrowser();
-for (const step of ['build', 'lint', 'types', 'test:logic', 'test:phone', 'test:browser']) run(`npm run ${step}`);
+for (const step of ['build', 'lint', 'types', 'test:logic', 'test:phone', 'test:browser'])
+  run(`npm run ${step}`);

@@ -51,7 +51,10 @@ test('signing out warns of unsynced work, then leaves nothing behind', async ({ 
   await expect(app.byId('subject-card')).toHaveText([/Biology/]);
 });
 
-test('an expired sign-in keeps unsynced work, which another account never sees @desktop', async ({ app, server }) => {
+test('an expired sign-in keeps unsynced work, which another account never sees @desktop', async ({
+  app,
+  server,
+}) => {
   server.faults.fail = '/sync';
   await app.addSubject('Biology');
   server.clock.aheadMs = 31 * 24 * 60 * 60 * 1000;

@@ -62,6 +62,9 @@ test('meetings are numbered, checked and listed newest first', async ({ app }) =
 
   await app.page.goBack();
   await app.page.reload();
-  await expect(app.byId('meeting-card')).toHaveText([/Meeting 1/, /Meeting 2.*Mon, 2 Mar 2020 · 10:00 – 11:30/]);
+  await expect(app.byId('meeting-card')).toHaveText([
+    /Meeting 1/,
+    /Meeting 2.*Mon, 2 Mar 2020 · 10:00 – 11:30/,
+  ]);
   await app.expectAccessible();
 });

@@ -7,7 +7,9 @@ declare const APP_FILES: PrecacheEntry[];
 
 // Only the app's own files are kept here. Notes and attachments live in the library.
 precacheAndRoute(APP_FILES);
-registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/(livez|readyz|info)/] }));
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/(livez|readyz|info)/] }),
+);
 
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 // A new version waits until the page has saved its work, or until every tab has closed.

@@ -13,7 +13,13 @@ const COMPRESSIBLE = /\.(html|m?js|css|json|wasm|ttf|pfb)$/;
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 async function bundleWorker(entry: string, outfile: string, options: BuildOptions): Promise<void> {
-  await build({ entryPoints: [inProject('mobile/web', entry)], outfile, bundle: true, minify: true, ...options });
+  await build({
+    entryPoints: [inProject('mobile/web', entry)],
+    outfile,
+    bundle: true,
+    minify: true,
+    ...options,
+  });
 }
 
 /** Metro cannot bundle sqlite-wasm, so its worker is a static file. */
@@ -53,5 +59,7 @@ export async function buildWeb(): Promise<void> {
   await buildPdfViewerAssets(folder);
   await addServiceWorker(folder);
   const files = await readdir(folder, { recursive: true });
-  await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map((file) => precompress(join(folder, file))));
+  await Promise.all(
+    files.filter((file) => COMPRESSIBLE.test(file)).map((file) => precompress(join(folder, file))),
+  );
 }

@@ -14,7 +14,9 @@ export function serverAddressSchema(allowPlainHttp: boolean): z.ZodType<string, 
         return z.NEVER;
       };
       const [, scheme, name, port = ''] =
-        /^(?:(https?):\/\/)?([\p{L}\p{N}.-]+|\[[\da-f:]+\])(:\d{1,5})?(?:[/?#](?!\/)\S*)?$/u.exec(typed.toLowerCase()) ?? [];
+        /^(?:(https?):\/\/)?([\p{L}\p{N}.-]+|\[[\da-f:]+\])(:\d{1,5})?(?:[/?#](?!\/)\S*)?$/u.exec(
+          typed.toLowerCase(),
+        ) ?? [];
       if (!name) return refuse('malformedAddress');
       const isLoopback = LOOPBACK.test(name);
       const protocol = scheme ?? (isLoopback ? 'http' : 'https');

@@ -11,9 +11,15 @@ interface CardGridProps<Item> {
 }
 
 /** A long list of cards, in as many columns as the width and the text size allow. */
-export function CardGrid<Item extends { id: string }>({ items, renderCard }: CardGridProps<Item>): ReactElement {
+export function CardGrid<Item extends { id: string }>({
+  items,
+  renderCard,
+}: CardGridProps<Item>): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(1, Math.floor(Math.min(width, CONTENT_MAX_PX) / (COLUMN_MIN_PX * Math.max(1, fontScale))));
+  const columns = Math.max(
+    1,
+    Math.floor(Math.min(width, CONTENT_MAX_PX) / (COLUMN_MIN_PX * Math.max(1, fontScale))),
+  );
   return (
     <FlatList
       key={columns}
@@ -22,7 +28,9 @@ export function CardGrid<Item extends { id: string }>({ items, renderCard }: Car
       keyExtractor={(item) => item.id}
       windowSize={7}
       contentContainerStyle={styles.grid}
-      renderItem={({ item }) => <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderCard(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, { width: `${100 / columns}%` }]}>{renderCard(item)}</View>
+      )}
     />
   );
 }

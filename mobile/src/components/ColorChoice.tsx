@@ -8,7 +8,13 @@ import { Touchable } from './Touchable';
 
 const COLOR_NAMES = Object.keys(SUBJECT_COLORS) as (keyof typeof SUBJECT_COLORS)[];
 
-export function ColorChoice({ value, onChange }: { value: string; onChange: (color: string) => void }): ReactElement {
+export function ColorChoice({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (color: string) => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Field label={t('subjects.color')}>
@@ -25,7 +31,9 @@ export function ColorChoice({ value, onChange }: { value: string; onChange: (col
               onPress={() => onChange(color)}
             >
               <View style={[styles.swatch, { backgroundColor: color }]}>
-                {color === value && <Check aria-hidden size={20} strokeWidth={3} color={LIGHT_PALETTE.onAccent} />}
+                {color === value && (
+                  <Check aria-hidden size={20} strokeWidth={3} color={LIGHT_PALETTE.onAccent} />
+                )}
               </View>
             </Touchable>
           );
@@ -36,7 +44,12 @@ export function ColorChoice({ value, onChange }: { value: string; onChange: (col
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, maxWidth: 6 * (TOUCH_TARGET_PX + SPACE.xs) },
+  swatches: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.xs,
+    maxWidth: 6 * (TOUCH_TARGET_PX + SPACE.xs),
+  },
   target: { width: TOUCH_TARGET_PX, height: TOUCH_TARGET_PX, padding: SPACE.xs, borderRadius: RADIUS.pill },
   swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
 });

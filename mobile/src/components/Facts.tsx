@@ -23,6 +23,12 @@ export function Fact({ icon: Icon, text }: { icon: LucideIcon; text: string }): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, marginTop: 'auto', paddingTop: SPACE.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.md,
+    marginTop: 'auto',
+    paddingTop: SPACE.xs,
+  },
   fact: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

@@ -13,9 +13,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const palette = usePalette();
   const isWide = useIsWide();
   return (
-    <View role="tablist" style={isWide ? styles.topBar : [styles.bottomBar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={isWide ? styles.topBar : [styles.bottomBar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
-        const { tabBarIcon, tabBarAccessibilityLabel, tabBarButtonTestID } = descriptors[route.key]?.options ?? {};
+        const { tabBarIcon, tabBarAccessibilityLabel, tabBarButtonTestID } =
+          descriptors[route.key]?.options ?? {};
         const focused = index === state.index;
         const tone = focused ? 'accent' : 'secondary';
         return (
@@ -39,10 +43,25 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 }
 
 const useStyles = themedStyles((palette) => ({
-  bottomBar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: palette.border, backgroundColor: palette.card },
-  topBar: { flexDirection: 'row', marginHorizontal: SPACE.lg, borderBottomWidth: 1, borderBottomColor: palette.border },
+  bottomBar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  topBar: {
+    flexDirection: 'row',
+    marginHorizontal: SPACE.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.border,
+  },
   tab: { minHeight: 52, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
   bottomTab: { flex: 1 },
-  topTab: { paddingHorizontal: SPACE.lg, marginBottom: -1, borderBottomWidth: 2, borderBottomColor: 'transparent' },
+  topTab: {
+    paddingHorizontal: SPACE.lg,
+    marginBottom: -1,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
   current: { borderBottomColor: palette.accent },
 }));

@@ -4,6 +4,9 @@ import { firstRow, type Sql } from './sql';
 export async function measureHeldFiles(sql: Sql): Promise<number> {
   const heldIn = (table: string): string =>
     `(SELECT total(sizeBytes) FROM ${table} JOIN local_files ON recordId = id)`;
-  const row = await firstRow<{ bytes: number }>(sql, `SELECT ${heldIn('attachments')} + ${heldIn('recordings')} AS bytes`);
+  const row = await firstRow<{ bytes: number }>(
+    sql,
+    `SELECT ${heldIn('attachments')} + ${heldIn('recordings')} AS bytes`,
+  );
   return row?.bytes ?? 0;
 }

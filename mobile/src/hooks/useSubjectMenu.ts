@@ -7,7 +7,9 @@ import { deleteSubject } from '../db/deletion';
 import { useFeedback, type MenuAction } from './useFeedback';
 import { useLibrary } from './useLibrary';
 
-export function useSubjectMenu(onDeleted?: () => void): (subject: Subject, moreActions?: MenuAction[]) => void {
+export function useSubjectMenu(
+  onDeleted?: () => void,
+): (subject: Subject, moreActions?: MenuAction[]) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const library = useLibrary();

@@ -1,4 +1,9 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +33,11 @@ function ScreenStack({ home, children }: { home: keyof Routes; children: ReactNo
   const animation = useReducedMotion() ? 'none' : 'default';
   const appName = t('common.appName');
 
-  useShortcut('/', () => container.navigate('Search', undefined, { pop: true, merge: true }), home === 'Subjects');
+  useShortcut(
+    '/',
+    () => container.navigate('Search', undefined, { pop: true, merge: true }),
+    home === 'Subjects',
+  );
 
   return (
     <NavigationContainer

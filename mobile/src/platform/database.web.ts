@@ -10,7 +10,9 @@ export async function openDatabase(name: string): Promise<DeviceDatabase> {
   // Metro would try to bundle a worker made by a plain `new Worker(…)`.
   const thread = new window.Worker('/sqlite/worker.js', { type: 'module' });
   const worker = wrap<SqliteWorker>(thread);
-  const loadFailure = new Promise((_, reject) => (thread.onerror = () => reject(new Refusal('appNotLoaded'))));
+  const loadFailure = new Promise(
+    (_, reject) => (thread.onerror = () => reject(new Refusal('appNotLoaded'))),
+  );
   await Promise.race([worker.open(name), loadFailure]).catch((error: unknown) => {
     thread.terminate();
     throw error;

@@ -39,7 +39,8 @@ function onShortcut(key: string, action: () => void): () => void {
   function listener(event: KeyboardEvent): void {
     const isPlain = !event.ctrlKey && !event.metaKey && !event.altKey && !event.repeat;
     const isTyping = (event.target as Element).closest('input, textarea, select, [contenteditable]');
-    if (event.key.toLowerCase() !== key || !isPlain || isTyping || document.querySelector('[aria-modal]')) return;
+    if (event.key.toLowerCase() !== key || !isPlain || isTyping || document.querySelector('[aria-modal]'))
+      return;
     event.preventDefault();
     action();
   }

@@ -34,7 +34,9 @@ export function MeetingFormScreen({ route, navigation }: RouteProps<'MeetingForm
     <Screen title={t(meetingId ? 'meetings.editTitle' : 'meetings.newTitle')} maxWidth={FORM_MAX_PX}>
       {meetingId ? (
         <Loaded query={meeting}>
-          {(stored) => <MeetingFields initial={stored} save={(input) => editMeeting(library, meetingId, input)} />}
+          {(stored) => (
+            <MeetingFields initial={stored} save={(input) => editMeeting(library, meetingId, input)} />
+          )}
         </Loaded>
       ) : (
         <Loaded query={siblings}>
@@ -57,9 +59,15 @@ interface MeetingFieldsProps {
   onSaved?: (meeting: Meeting) => void;
 }
 
-function MeetingFields({ initial: { title, date, startTime, endTime }, ...props }: MeetingFieldsProps): ReactElement {
+function MeetingFields({
+  initial: { title, date, startTime, endTime },
+  ...props
+}: MeetingFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(meetingInputSchema), defaultValues: { title, date, startTime, endTime } });
+  const form = useForm({
+    resolver: zodResolver(meetingInputSchema),
+    defaultValues: { title, date, startTime, endTime },
+  });
 
   const time = { control: form.control, mode: 'time', clearable: true, style: styles.time } as const;
 
@@ -76,9 +84,20 @@ function MeetingFields({ initial: { title, date, startTime, endTime }, ...props 
             selectTextOnFocus
             onSubmitEditing={submit}
           />
-          <DateTimeField testID="meeting-date" control={form.control} name="date" mode="date" label={t('meetings.date')} />
+          <DateTimeField
+            testID="meeting-date"
+            control={form.control}
+            name="date"
+            mode="date"
+            label={t('meetings.date')}
+          />
           <View style={styles.times}>
-            <DateTimeField testID="meeting-start" name="startTime" label={t('meetings.startTime')} {...time} />
+            <DateTimeField
+              testID="meeting-start"
+              name="startTime"
+              label={t('meetings.startTime')}
+              {...time}
+            />
             <DateTimeField testID="meeting-end" name="endTime" label={t('meetings.endTime')} {...time} />
           </View>
         </>

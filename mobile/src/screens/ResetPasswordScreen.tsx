@@ -22,7 +22,11 @@ export function ResetPasswordScreen(): ReactElement {
     defaultValues: { token: host.resetToken ?? '', password: '' },
   });
   const submit = (): void =>
-    send(form.handleSubmit(({ token, password }) => calls.setNewPassword(token, password).then(() => setDone(true))));
+    send(
+      form.handleSubmit(({ token, password }) =>
+        calls.setNewPassword(token, password).then(() => setDone(true)),
+      ),
+    );
 
   return (
     <WelcomePage title={t('signIn.newPasswordTitle')}>
@@ -44,7 +48,11 @@ export function ResetPasswordScreen(): ReactElement {
           <Button testID="save" label={t('signIn.setPassword')} busy={isBusy} onPress={submit} />
         </>
       )}
-      <Button variant={isDone ? 'primary' : 'quiet'} label={t('signIn.goToSignIn')} onPress={() => host.restart()} />
+      <Button
+        variant={isDone ? 'primary' : 'quiet'}
+        label={t('signIn.goToSignIn')}
+        onPress={() => host.restart()}
+      />
     </WelcomePage>
   );
 }

@@ -93,7 +93,9 @@ function SyncReport(): ReactElement {
   const what = work && describeUnsynced(work);
   return (
     <>
-      <AppText testID="sync-summary">{work && (what ? t('settings.waiting', { what }) : t('settings.allSynced'))}</AppText>
+      <AppText testID="sync-summary">
+        {work && (what ? t('settings.waiting', { what }) : t('settings.allSynced'))}
+      </AppText>
       {failures.map(({ kind, recordId, name, lastError }) => (
         <View key={kind + recordId} testID="sync-failure" style={styles.failure}>
           <View style={styles.fill}>
@@ -123,7 +125,10 @@ function StorageReport(): ReactElement {
       {onServer && (
         <>
           <AppText testID="storage-used">
-            {t('settings.storageUsed', { used: formatSize(onServer.usedBytes), cap: formatSize(onServer.capBytes) })}
+            {t('settings.storageUsed', {
+              used: formatSize(onServer.usedBytes),
+              cap: formatSize(onServer.capBytes),
+            })}
           </AppText>
           <ProgressBar fraction={onServer.usedBytes / onServer.capBytes} label={t('settings.storage')} />
         </>

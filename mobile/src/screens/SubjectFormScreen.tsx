@@ -24,7 +24,9 @@ export function SubjectFormScreen({ route }: RouteProps<'SubjectForm'>): ReactEl
   return (
     <Screen title={t(subjectId ? 'subjects.editTitle' : 'subjects.newTitle')} maxWidth={FORM_MAX_PX}>
       {subjectId ? (
-        <Loaded query={subject}>{(stored) => <SubjectFields subjectId={subjectId} initial={stored} />}</Loaded>
+        <Loaded query={subject}>
+          {(stored) => <SubjectFields subjectId={subjectId} initial={stored} />}
+        </Loaded>
       ) : (
         <Loaded query={subjects}>
           {(others) => <SubjectFields initial={{ name: '', color: unusedColor(others), detail: null }} />}
@@ -45,7 +47,10 @@ function SubjectFields({ subjectId, initial }: { subjectId?: string; initial: Su
   const { t } = useTranslation();
   const library = useLibrary();
   const { name, color, detail } = initial;
-  const form = useForm({ resolver: zodResolver(subjectInputSchema), defaultValues: { name, color, detail: detail ?? '' } });
+  const form = useForm({
+    resolver: zodResolver(subjectInputSchema),
+    defaultValues: { name, color, detail: detail ?? '' },
+  });
 
   async function save(input: SubjectInput): Promise<Subject | undefined> {
     try {

@@ -61,7 +61,11 @@ function MeetingCard({ meeting }: { meeting: MeetingSummary }): ReactElement {
     openMenu({
       title,
       actions: [
-        { label: t('common.edit'), icon: Pencil, onPress: () => navigation.navigate('MeetingForm', { meetingId }) },
+        {
+          label: t('common.edit'),
+          icon: Pencil,
+          onPress: () => navigation.navigate('MeetingForm', { meetingId }),
+        },
         { label: t('common.delete'), icon: Trash2, destructive: true, onPress: () => askAndDelete(meeting) },
       ],
     });
@@ -83,7 +87,9 @@ function MeetingCard({ meeting }: { meeting: MeetingSummary }): ReactElement {
       )}
       <FactRow>
         {Boolean(preview) && <Fact icon={NotebookPen} text={t('meetings.hasNote')} />}
-        {attachmentCount > 0 && <Fact icon={Paperclip} text={t('meetings.attachments', { count: attachmentCount })} />}
+        {attachmentCount > 0 && (
+          <Fact icon={Paperclip} text={t('meetings.attachments', { count: attachmentCount })} />
+        )}
         {recordingCount > 0 && <Fact icon={Mic} text={t('meetings.recordings', { count: recordingCount })} />}
       </FactRow>
     </MenuCard>

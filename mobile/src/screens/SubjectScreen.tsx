@@ -33,7 +33,11 @@ export function SubjectScreen({ route, navigation }: RouteProps<'Subject'>): Rea
   const { download, fraction } = useSubjectDownload(subjectId);
   const title = subject?.name ?? t('common.appName');
 
-  useShortcut('n', () => navigation.navigate('MeetingForm', { subjectId }), useIsFocused() && Boolean(subject));
+  useShortcut(
+    'n',
+    () => navigation.navigate('MeetingForm', { subjectId }),
+    useIsFocused() && Boolean(subject),
+  );
 
   const actions = subject && (
     <>
@@ -42,7 +46,9 @@ export function SubjectScreen({ route, navigation }: RouteProps<'Subject'>): Rea
         testID="subject-menu"
         icon={EllipsisVertical}
         label={t('common.menuFor', { name: subject.name })}
-        onPress={() => openSubjectMenu(subject, [{ label: t('pdfOffline.download'), icon: Download, onPress: download }])}
+        onPress={() =>
+          openSubjectMenu(subject, [{ label: t('pdfOffline.download'), icon: Download, onPress: download }])
+        }
       />
     </>
   );

@@ -5,7 +5,17 @@ import { once } from 'node:events';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { disk } from './fileSystem/disk';
-import { addSubject, enter, fill, launchApp, launchSignedUp, relaunchApp, setOnline, tap, tapText } from './harness/phone';
+import {
+  addSubject,
+  enter,
+  fill,
+  launchApp,
+  launchSignedUp,
+  relaunchApp,
+  setOnline,
+  tap,
+  tapText,
+} from './harness/phone';
 import { keychain } from './natives/expo-secure-store';
 
 const databases = () => readdirSync(`${disk.documents()}/SQLite`);

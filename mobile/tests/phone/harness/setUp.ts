@@ -16,7 +16,10 @@ for (const file of readdirSync(NATIVES)) {
 jest.doMock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.doMock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.doMock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 jest.doMock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./NativeModal'));
 jest.doMock('react-native/Libraries/AppState/AppState', () => ({
   __esModule: true,
