@@ -7,7 +7,7 @@ import { i18n } from './index';
 export function describeRule(rule: string | undefined): string | undefined {
   if (rule === undefined) return undefined;
   const [code, limit] = rule.split(':');
-  const key = `rules.${code}` as ParseKeys;
+  const key = `rules.${code}` as 'rules.tooLong';
   return i18n.exists(key) ? i18n.t(key, { limit: Number(limit) }) : rule;
 }
 

@@ -37,7 +37,7 @@ function CredentialsForm({ serverUrl }: { serverUrl: string }): ReactElement {
   const [pressed] = useState({ action: 'signIn' as Action });
   const form = useForm<Typed>({
     defaultValues: { email: user?.email ?? '', password: '' },
-    resolver: (...input) => (zodResolver(SCHEMAS[pressed.action]) as Resolver<Typed>)(...input),
+    resolver: (...input) => (zodResolver(SCHEMAS[pressed.action]) as unknown as Resolver<Typed>)(...input),
   });
 
   async function perform(action: Action, typed: Typed): Promise<void> {
