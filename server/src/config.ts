@@ -1,20 +1,12 @@
-import { accessSync, constants } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
+import { createSecureContext } from 'node:tls';
 import { MEGABYTE } from '@class-notes/shared/limits';
 import { z } from 'zod';
 
 /** A mistake that the operator can put right, shown without a stack trace. */
 export class OperatorError extends Error {}
-
-function isReadable(path: string): boolean {
-  try {
-    accessSync(path, constants.R_OK);
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 function isAddressRange(text: string): boolean {
   const [, address = '', bits = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
@@ -25,7 +17,14 @@ const wholeNumber = (min: number, max: number): z.ZodType<number> => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 };
-const readableFile = z.string().refine(isReadable, 'must be the path of a readable file');
+const fileContent = z.string().transform((path, context) => {
+  try {
+    return readFileSync(path);
+  } catch {
+    context.addIssue('must be the path of a readable file');
+    return z.NEVER;
+  }
+});
 
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(8080).describe('Port to listen on (8080)'),
@@ -51,8 +50,8 @@ const settingsSchema = z.object({
     .includes('@', 'must be an e-mail address')
     .optional()
     .describe("Sender of that mail (class-notes@ at PUBLIC_URL's host)"),
-  TLS_CERT: readableFile.optional().describe('PEM certificate chain, to serve HTTPS'),
-  TLS_KEY: readableFile.optional().describe('PEM private key of that certificate'),
+  TLS_CERT: fileContent.optional().describe('PEM certificate chain, to serve HTTPS'),
+  TLS_KEY: fileContent.optional().describe('PEM private key of that certificate'),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(',').map((range) => range.trim()))
@@ -92,7 +91,7 @@ export interface Config {
   databaseUrl?: string;
   publicUrl: string;
   mail?: { smtpUrl: string; from: string };
-  tls?: { certPath: string; keyPath: string };
+  tls?: { cert: Buffer; key: Buffer };
   trustedProxies?: string[];
   signUpOpen: boolean;
   storageCapBytes: number;
@@ -105,6 +104,17 @@ export function localUrl({ host, port, tls }: Pick<Config, 'host' | 'port' | 'tl
   return `${tls ? 'https' : 'http'}://${isIP(name) === 6 ? `[${name}]` : name}:${port}`;
 }
 
+function checkedTls(cert: Buffer, key: Buffer): Config['tls'] {
+  try {
+    createSecureContext({ cert, key });
+    return { cert, key };
+  } catch {
+    throw new OperatorError(
+      'TLS_CERT and TLS_KEY must be a PEM certificate and its key, with no passphrase.',
+    );
+  }
+}
+
 /** An empty variable counts as unset. Messages never repeat a value, which may hold a password. */
 export function readConfig(environment: Record<string, string | undefined>): Config {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
@@ -114,7 +124,7 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     throw new OperatorError([...new Set(faults)].join('\n'));
   }
 
-  const tls = env.TLS_CERT && env.TLS_KEY ? { certPath: env.TLS_CERT, keyPath: env.TLS_KEY } : undefined;
+  const tls = env.TLS_CERT && env.TLS_KEY ? checkedTls(env.TLS_CERT, env.TLS_KEY) : undefined;
   const listener = { host: env.HOST, port: env.PORT, tls };
   const publicUrl = env.PUBLIC_URL ?? localUrl(listener);
   return {

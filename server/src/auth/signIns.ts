@@ -47,3 +47,12 @@ export async function userIdOfToken({ db, now }: Services, token: string): Promi
 export async function endSignIn(db: Db, token: string): Promise<void> {
   await db.deleteFrom('signIns').where('tokenHash', '=', digest(token)).execute();
 }
+
+/** Signs out one user, or everyone. The rows stay, so that those devices can still hear of a deletion. */
+export async function revokeSignIns(db: Db, userId?: string): Promise<void> {
+  await db
+    .updateTable('signIns')
+    .set({ expiresAt: 0 })
+    .where((is) => is.and({ userId }))
+    .execute();
+}

@@ -1,6 +1,6 @@
 import type { Attachment, Entity, RecordOf } from '@class-notes/shared/records';
 import { accountDeleted } from '../refusal';
-import type { Services } from '../services';
+import type { Store } from '../services';
 import type { Db, FileKind } from './schema';
 
 type FileEntity = 'Attachment' | 'Recording';
@@ -133,7 +133,7 @@ export class AccountWrite {
 
 /** The only way to change a user's records or files. Throws `account-deleted` if the user is gone. */
 export async function writeAccount<Result>(
-  { db, now, events }: Pick<Services, 'db' | 'now' | 'events'>,
+  { db, now, events }: Store,
   userId: string,
   change: (write: AccountWrite) => Promise<Result>,
 ): Promise<Result> {

@@ -1,5 +1,12 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import {
+  type DatabaseConnection,
+  Kysely,
+  PostgresAdapter,
+  PostgresDialect,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
 import pg from 'pg';
 import type { Db } from './schema';
 
@@ -8,7 +15,18 @@ export function connectSqlite(path: string): Db {
   database.pragma('journal_mode = WAL');
   // A confirmed write must outlive a power cut.
   database.pragma('synchronous = FULL');
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
+  // Deleted text is overwritten, not left in the file's free pages.
+  database.pragma('secure_delete = ON');
+
+  // On a full disk SQLite rolls back by itself, and a second rollback's error would hide the cause.
+  class Driver extends SqliteDriver {
+    override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+      if (database.inTransaction) await super.rollbackTransaction(connection);
+    }
+  }
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new Driver({ database });
+  return new Kysely({ dialect });
 }
 
 export function connectPostgres(connectionString: string): Db {
@@ -21,3 +39,5 @@ export function connectPostgres(connectionString: string): Db {
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
+
+export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;

@@ -1,11 +1,12 @@
-import { Migrator, PostgresAdapter, sql } from 'kysely';
+import { Migrator, sql } from 'kysely';
+import { isPostgres } from './connect';
 import * as initial from './migrations/001-initial';
 import type { Db } from './schema';
 
 const MIGRATIONS = { '001-initial': initial };
 
 async function currentSchema(db: Db): Promise<string | undefined> {
-  if (!(db.getExecutor().adapter instanceof PostgresAdapter)) return undefined;
+  if (!isPostgres(db)) return undefined;
   const { rows } = await sql<{ name: string }>`SELECT current_schema() AS name`.execute(db);
   return rows[0]?.name;
 }

@@ -1,7 +1,9 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import type { ByteRange, FileStorage } from './fileStorage';
+
+const PARTIAL = '.partial';
 
 /** A new name in a folder is durable only once the folder itself is synced. */
 async function syncFolder(path: string): Promise<void> {
@@ -21,13 +23,15 @@ export class FileFolder implements FileStorage {
   async write(storagePath: string, chunks: AsyncIterable<Uint8Array>): Promise<void> {
     const path = this.pathOf(storagePath);
     await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-    const file = await open(path, 'w', 0o600);
+    // Written beside its place first, so that a restore that is cut short spoils no file that is there.
+    const file = await open(path + PARTIAL, 'w', 0o600);
     try {
       await writeFile(file, chunks);
       await file.sync();
     } finally {
       await file.close();
     }
+    await rename(path + PARTIAL, path);
     await Promise.all([syncFolder(dirname(path)), syncFolder(this.root)]);
   }
 
@@ -40,7 +44,8 @@ export class FileFolder implements FileStorage {
     return readFile(this.pathOf(storagePath));
   }
 
-  remove(storagePath: string): Promise<void> {
-    return rm(this.pathOf(storagePath), { force: true });
+  async remove(storagePath: string): Promise<void> {
+    const path = this.pathOf(storagePath);
+    await Promise.all([rm(path, { force: true }), rm(path + PARTIAL, { force: true })]);
   }
 }

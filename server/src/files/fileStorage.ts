@@ -16,3 +16,5 @@ export interface FileStorage {
   /** Removing what is not there is no error. */
   remove(storagePath: string): Promise<void>;
 }
+
+export const isMissingFile = (error: unknown): boolean => (error as NodeJS.ErrnoException).code === 'ENOENT';

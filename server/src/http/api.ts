@@ -1,3 +1,4 @@
+import type {} from '@fastify/swagger';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -6,6 +7,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 /** Fastify, with zod schemas for bodies, queries and replies. */
 export type Api = FastifyInstance<
@@ -22,3 +24,5 @@ declare module 'fastify' {
     userId: string;
   }
 }
+
+export const NO_CONTENT = { 204: z.undefined().describe('Done') };

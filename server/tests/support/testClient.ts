@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { SignedIn } from '@class-notes/shared/accounts';
+import { errorReplySchema } from '@class-notes/shared/errors';
 
 export const PASSWORD = 'correct horse battery';
+
+export async function errorOf(replying: Response | Promise<Response>) {
+  const reply = await replying;
+  return { status: reply.status, ...errorReplySchema.parse(await reply.json()).error };
+}
 
 /** Calls the API over real HTTP. A body goes as JSON, unless it is a form. */
 export function clientOf(url: string, token?: string) {

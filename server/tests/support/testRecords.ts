@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { type Entity, RECORD_SCHEMAS, type RecordOf } from '@class-notes/shared/records';
 
 function maker<E extends Entity>(entity: E, defaults: () => object) {
@@ -28,3 +28,7 @@ export const newRecording = maker('Recording', () => ({
   durationMs: 1000,
   sizeBytes: 1,
 }));
+
+/** Passes as a PDF upload, and differs from every other. It holds no page. */
+export const pdfBytes = (sizeBytes = 2000) =>
+  Buffer.concat([Buffer.from('%PDF-1.7\n'), randomBytes(sizeBytes)], sizeBytes);

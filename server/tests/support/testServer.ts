@@ -1,8 +1,11 @@
 import { EventEmitter } from 'node:events';
-import { buildApp } from '../../src/app';
+import { type AppOptions, buildApp } from '../../src/app';
+import { backUp, restore } from '../../src/backup';
 import { readConfig } from '../../src/config';
+import { connectSqlite } from '../../src/db/connect';
+import { migrate } from '../../src/db/migrate';
 import { Refusal } from '../../src/refusal';
-import type { Services } from '../../src/services';
+import type { Services, Store } from '../../src/services';
 import { MemoryFiles } from './memoryFiles';
 import { clientOf, signInAt, signUpAt } from './testClient';
 import { openTestDatabase } from './testDatabase';
@@ -16,11 +19,9 @@ export interface Faults {
   refuseUploads: boolean;
 }
 
-export interface TestServerOptions {
+export interface TestServerOptions extends AppOptions {
   /** Settings, as in the environment. */
   env?: Record<string, string>;
-  /** A built web app to serve. */
-  webFolder?: string;
   /** Replaces parts. Pass another server's `services` to run a second server on its database and files. */
   services?: Partial<Services>;
 }
@@ -41,7 +42,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     events: new EventEmitter(),
   };
 
-  const app = await buildApp(services);
+  const app = await buildApp(services, options);
   app.addHook('onRequest', async ({ method, url }, reply) => {
     if (faults.timeOut && url.startsWith(faults.timeOut)) reply.hijack();
     const isRefusedUpload = faults.refuseUploads && method === 'POST' && url === '/files';
@@ -60,6 +61,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
     anonymous: clientOf(url),
     signUp: (email?: string, password?: string) => signUpAt(url, email, password),
     signIn: (email: string, password?: string) => signInAt(url, email, password),
+    /** A real backup, kept in memory. */
+    async snapshot() {
+      const backup = { ...services, db: connectSqlite(':memory:'), files: new MemoryFiles() };
+      await migrate(backup.db);
+      await backUp(services, backup);
+      return backup;
+    },
+    restoreFrom: (snapshot: Store) => restore(snapshot, services),
     async stop() {
       const closed = app.close();
       app.server.closeAllConnections();
