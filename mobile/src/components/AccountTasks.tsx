@@ -1,3 +1,4 @@
+import { useCalendarSync } from '../hooks/useCalendarSync';
 import { useRecordingRecovery } from '../hooks/useRecordingRecovery';
 import { useSyncConditions } from '../hooks/useSyncConditions';
 
@@ -5,5 +6,6 @@ import { useSyncConditions } from '../hooks/useSyncConditions';
 export function AccountTasks(): null {
   useSyncConditions();
   useRecordingRecovery();
+  useCalendarSync();
   return null;
 }

@@ -6,7 +6,7 @@ import { selectRows } from './tables';
 
 export interface TodoSummary extends Pick<
   TodoItem,
-  'id' | 'subjectId' | 'kind' | 'title' | 'dueAt' | 'done'
+  'id' | 'kind' | 'title' | 'dueAt' | 'done' | 'addToCalendar'
 > {
   subjectName: string;
   subjectColor: string;
@@ -15,7 +15,7 @@ export interface TodoSummary extends Pick<
 }
 
 const SUMMARIES = `
-  SELECT t.id, t.subjectId, t.kind, t.title, t.dueAt, t.done,
+  SELECT t.id, t.kind, t.title, t.dueAt, t.done, t.addToCalendar,
     s.name AS subjectName, s.color AS subjectColor, m.title AS meetingTitle
   FROM todos t
   JOIN subjects s ON s.id = t.subjectId AND s.deleted = 0

@@ -8,7 +8,8 @@ export function describeRule(rule: string | undefined): string | undefined {
   if (rule === undefined) return undefined;
   const [code, limit] = rule.split(':');
   const key = `rules.${code}` as 'rules.tooLong';
-  return i18n.exists(key) ? i18n.t(key, { limit: Number(limit) }) : rule;
+  const worded: string = i18n.t(key, { limit: Number(limit) });
+  return i18n.exists(`rules.${code}`) ? worded : rule;
 }
 
 /** A message fit to show, for anything that was thrown. */

@@ -9,6 +9,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShortcut } from '../hooks/useShortcut';
 import { host } from '../platform/host';
+import { AllTodosScreen } from '../screens/AllTodosScreen';
 import { MeetingFormScreen } from '../screens/MeetingFormScreen';
 import { PdfViewerScreen } from '../screens/PdfViewerScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
@@ -17,6 +18,7 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { SubjectFormScreen } from '../screens/SubjectFormScreen';
 import { SubjectScreen } from '../screens/SubjectScreen';
 import { SubjectsScreen } from '../screens/SubjectsScreen';
+import { TodoFormScreen } from '../screens/TodoFormScreen';
 import { DARK_PALETTE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { useReducedMotion } from '../theme/useReducedMotion';
@@ -76,6 +78,8 @@ export function AppNavigator(): ReactElement {
       <Stack.Screen name="MeetingForm" component={MeetingFormScreen} />
 
       <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
+      <Stack.Screen name="AllTodos" component={AllTodosScreen} />
+      <Stack.Screen name="TodoForm" component={TodoFormScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </ScreenStack>
   );

@@ -2,7 +2,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { deleteMeeting, deleteSubject } from '../../src/db/deletion';
 import { listOpenTodos, listSubjectTodos, setTodoDeleted, setTodoDone } from '../../src/db/todos';
 import { groupTodos } from '../../src/todos/groups';
-import { todoFormSchema, toFormValues, toTodoInput } from '../../src/todos/todoForm';
+import { todoFormSchema, toFormValues, toTodoInput } from '../../src/todos/formValues';
 import { addMeeting, addSubject, openTestLibrary } from '../support/testLibrary';
 import { addTodo, todoInput } from '../support/testTodos';
 

@@ -1,0 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `listener` each time the app comes back to the front. */
+export function useOnForeground(listener: () => void): void {
+  const notify = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && notify());
+    return () => subscription.remove();
+  }, []);
+}
