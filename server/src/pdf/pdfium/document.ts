@@ -9,9 +9,6 @@ const FPDF_ERR_PASSWORD = 4;
 /** A certificate or rights-management lock. */
 const FPDF_ERR_SECURITY = 5;
 
-/** PDFium drops a font with the last page that uses it, and parsing it again costs more than a page does. */
-const KEPT_PAGES = 8;
-const KEPT_PAGE_MAX_OBJECTS = 5000;
 const BLOCK_BYTES = 16 * 1024;
 
 /** Fills PDFium's many small reads from one block of the file. */
@@ -31,7 +28,6 @@ function blockReader({ fd }: PdfSource): (target: Uint8Array, position: number) 
 export class PdfiumDocument {
   readonly pageCount: Slice['pageCount'];
   private readonly handle: number;
-  private readonly keptPages: number[] = [];
   private readonly cleanUps: (() => void)[] = [];
   private readonly form: number = 0;
 
@@ -82,14 +78,11 @@ export class PdfiumDocument {
       annotationText: readAnnotationText(this.engine, page, this.form),
     };
     layer.close();
-
-    if (call.FPDFPage_CountObjects(page) > KEPT_PAGE_MAX_OBJECTS) call.FPDF_ClosePage(page);
-    else if (this.keptPages.push(page) > KEPT_PAGES) call.FPDF_ClosePage(this.keptPages.shift()!);
+    call.FPDF_ClosePage(page);
     return result;
   }
 
   close(): void {
-    for (const page of this.keptPages) this.engine.call.FPDF_ClosePage(page);
     for (const cleanUp of this.cleanUps.toReversed()) cleanUp();
   }
 }
