@@ -27,6 +27,15 @@ export async function findNoteHead(sql: Sql, meetingId: string): Promise<NoteHea
   return head ?? null;
 }
 
+/**
+ * Makes this device's pending text later than a merge that it was typed after. On a clock that is
+ * behind it would lose again, and each of its drafts would become a Conflicted copy of its own.
+ */
+export function outrankNote(sql: Sql, { id, updatedAt }: Note): Promise<void> {
+  const later = nextEditTime(0, updatedAt);
+  return sql.run('UPDATE notes SET updatedAt = ? WHERE id = ? AND updatedAt < ?', [later, id, later]);
+}
+
 /** Deleting a card removes its attachment, and undo brings it back. */
 async function alignAttachments(
   tx: Transaction,

@@ -5,6 +5,7 @@ import { ApiError, errorOfReply, isRefusal } from '../api/apiError';
 import { continuesHistory, readCursor, writeCursor } from '../db/cursor';
 import type { Transaction } from '../db/library';
 import { moveNoteAside } from '../db/noteMoves';
+import { outrankNote } from '../db/noteSaves';
 import { clearOp, findOpId, listDueOps, noteOpAttempts, type QueuedOp } from '../db/opQueue';
 import { requireRecord } from '../db/records';
 import type { Sql } from '../db/sql';
@@ -64,6 +65,7 @@ async function takeResult(tx: Transaction, op: QueuedOp, result: PushResult): Pr
   const notices = mustMove ? [await makeWayFor(tx, change.record)] : [];
   // An edit made while the push was on its way keeps its op, and so keeps its record.
   if (mustMove || (await findOpId(tx, entity, recordId)) === op.id) await clearOp(tx, op);
+  else if (change.entity === 'Note') await outrankNote(tx, change.record);
   return notices.concat(await takeRecord(tx, change, 'push'));
 }
 
