@@ -1,6 +1,5 @@
 import { findAttachment } from '../db/attachments';
 import { Refusal } from '../db/refusal';
-import { absenceOf } from '../pdf/cardState';
 import { PDF_TYPE } from '../pdf/importPdf';
 import { shareFile } from '../platform/share';
 import { useFeedback } from './useFeedback';
@@ -19,8 +18,6 @@ export function usePdfActions(): { sharePdf: (attachment: { id: string }) => voi
   async function share(id: string): Promise<void> {
     const pdf = await library.read((sql) => findAttachment(sql, id));
     if (!pdf) throw new Refusal('recordGone');
-    const absence = absenceOf(pdf);
-    if (absence) throw new Refusal(absence === 'expired' ? 'pdfExpired' : 'pdfWaitingForUpload');
     if (pdf.uploadState === null) {
       if (beingFetched.has(id)) return;
       beingFetched.add(id);

@@ -95,8 +95,8 @@ export class FileSystemFile extends Entry {
     return fs.readFileSync(this.path, 'base64');
   }
 
-  open() {
-    const descriptor = fs.openSync(this.path, 'r');
+  open(mode = 'rw') {
+    const descriptor = fs.openSync(this.path, mode === 'r' ? 'r' : 'r+');
     const handle = {
       offset: 0,
       size: this.size,
@@ -105,6 +105,10 @@ export class FileSystemFile extends Entry {
         const count = fs.readSync(descriptor, bytes, 0, length, handle.offset);
         handle.offset += count;
         return bytes.slice(0, count);
+      },
+      writeBytes(bytes) {
+        disk.requireSpace();
+        handle.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, handle.offset);
       },
       close: () => fs.closeSync(descriptor),
     };
