@@ -11,6 +11,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     locale: 'en-GB',
+    actionTimeout: 20_000,
+    navigationTimeout: 20_000,
     // Tests of offline start turn it on. Elsewhere it would only copy the app into each new profile.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',

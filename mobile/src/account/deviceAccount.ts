@@ -2,9 +2,11 @@ import type { AccountUser } from '@class-notes/shared/accounts';
 import { randomUUID } from 'expo-crypto';
 import { v5 as nameToUuid } from 'uuid';
 import { openLibrary, type Library } from '../db/library';
+import { commitSave } from '../db/notes';
 import { openDatabase } from '../platform/database';
 import { openFileStore } from '../platform/files';
 import { host } from '../platform/host';
+import { parkedSaves } from '../platform/parkedSaves';
 import { tokenStore } from '../platform/tokenStore';
 
 /**
@@ -41,10 +43,14 @@ export async function openDeviceAccount(
       throw error;
     });
 
+    // On a full disk the save stays parked, and the notes open without it.
+    await parkedSaves.replay(user.id, (save) => commitSave(library, save)).catch(console.warn);
+
     // The token goes last: an erase that is cut short leaves the user signed in, and able to try again.
     const eraseAll = async (): Promise<void> => {
       await library.read(() => database.erase());
       await files.clear();
+      await parkedSaves.replay(user.id, () => Promise.resolve());
       await tokenStore.remove(name);
     };
     account = { token, library, close: (erase) => (erase ? eraseAll() : library.close()).finally(release) };

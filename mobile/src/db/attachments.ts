@@ -40,14 +40,14 @@ async function requireRoom(sql: Sql, meetingId: string): Promise<void> {
 }
 
 /** The bytes go in before the record, so a crash leaves a whole attachment or none. */
-export async function addAttachment(
+async function createAttachment(
   library: Library,
   attachment: NewAttachment,
-  source: FileSource,
+  storeBytes: (id: string) => Promise<void>,
 ): Promise<LocalAttachment> {
   await library.read((sql) => requireRoom(sql, attachment.meetingId));
   const fields = freshFields(library);
-  await library.files.adopt(fields.id, source);
+  await storeBytes(fields.id);
   try {
     return await library.write(async (tx) => {
       await requireRoom(tx, attachment.meetingId);
@@ -59,6 +59,17 @@ export async function addAttachment(
     await library.files.remove(fields.id);
     throw error;
   }
+}
+
+export function addAttachment(library: Library, attachment: NewAttachment, source: FileSource): Promise<LocalAttachment> {
+  return createAttachment(library, attachment, (id) => library.files.adopt(id, source));
+}
+
+/** The file store must hold the original's bytes. */
+export function copyAttachment(library: Library, original: LocalAttachment, meetingId: string): Promise<LocalAttachment> {
+  const { kind, fileName, mimeType, sizeBytes } = original;
+  const copy = { meetingId, kind, fileName, mimeType, sizeBytes };
+  return createAttachment(library, copy, (id) => library.files.copy(original.id, id));
 }
 
 export async function renameAttachment(library: Library, id: string, fileName: string): Promise<void> {

@@ -1,0 +1,4 @@
+/** Written by scripts/build/editorBundle.ts. */
+declare module '*/generated/notePage' {
+  export const notePageHtml: string;
+}

@@ -1,0 +1,70 @@
+import { Extension } from '@tiptap/core';
+import type { Node as NoteNode } from '@tiptap/pm/model';
+import { Plugin, PluginKey } from '@tiptap/pm/state';
+import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
+import { findBestMatch, findMatches } from '../../search/matches';
+import { parseQuery, type SearchQuery } from '../../search/query';
+import type { PageContext } from './context';
+
+/** On each side of the match that is scrolled to. A short word can match a long note many thousand times. */
+const MOST_HIGHLIGHTS = 200;
+const HIGHLIGHT = { class: 'note-match' };
+const matchesKey = new PluginKey<DecorationSet>('matches');
+
+/** The highlights last until the next edit. */
+export const SearchMatch = Extension.create({
+  name: 'searchMatch',
+  addProseMirrorPlugins: () => [
+    new Plugin<DecorationSet>({
+      key: matchesKey,
+      state: {
+        init: () => DecorationSet.empty,
+        apply: (transaction, shown) =>
+          (transaction.getMeta(matchesKey) as DecorationSet | undefined) ??
+          (transaction.docChanged ? DecorationSet.empty : shown),
+      },
+      props: { decorations: (state) => matchesKey.getState(state) },
+    }),
+  ],
+});
+
+/** The note's text, padded so that each character's index is its position in the document. */
+function textByPosition(doc: NoteNode): string {
+  let text = '';
+  doc.descendants((node, position) => {
+    if (node.isText) text += '\n'.repeat(position - text.length) + node.text;
+  });
+  return text;
+}
+
+function highlightText(view: EditorView, query: SearchQuery): Element | null {
+  const { doc, tr } = view.state;
+  const found = findBestMatch(textByPosition(doc), query);
+  if (!found) return null;
+  const index = found.all.indexOf(found.best);
+  const highlights = found.all
+    .slice(Math.max(0, index - MOST_HIGHLIGHTS), index + MOST_HIGHLIGHTS)
+    .map((match) =>
+      Decoration.inline(
+        match.start,
+        match.end,
+        match === found.best ? { class: 'note-match note-best' } : HIGHLIGHT,
+      ),
+    );
+  view.dispatch(tr.setMeta(matchesKey, DecorationSet.create(doc, highlights)));
+  return view.dom.querySelector('.note-best');
+}
+
+/** Scrolls to the query's best match in the text, or else to a page link or card that it names. */
+export function revealMatch(view: EditorView, page: Element, context: PageContext, text: string): void {
+  const query = parseQuery(text);
+  if (!query) return;
+  const nameOf = (part: HTMLElement): string =>
+    part.dataset.card ? (context.attachments.get(part.dataset.card)?.name ?? '') : part.textContent;
+  const target =
+    highlightText(view, query) ??
+    [...page.querySelectorAll<HTMLElement>('.note-card, .note-page-link')].find(
+      (part) => findMatches(nameOf(part), query).length > 0,
+    );
+  target?.scrollIntoView({ block: 'center' });
+}
