@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildEditorBundle } from './editorBundle';
 import { exportWithExpo } from './expoExport';
 import { inProject } from './paths';
 import { buildServer } from './server';
@@ -17,6 +18,7 @@ const APP_INPUTS = ['mobile/src', 'mobile/index.ts', 'mobile/app.json', 'mobile/
 
 const TARGETS: Record<string, Target> = {
   server: { inputs: ['server/src'], output: 'dist/server', build: buildServer },
+  editor: { inputs: ['mobile/src'], output: 'mobile/src/editor/generated', build: buildEditorBundle },
   web: { inputs: [...APP_INPUTS, 'mobile/web', 'mobile/public'], output: 'dist/web', build: buildWeb },
   phones: {
     inputs: APP_INPUTS,

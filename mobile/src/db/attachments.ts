@@ -61,12 +61,20 @@ async function createAttachment(
   }
 }
 
-export function addAttachment(library: Library, attachment: NewAttachment, source: FileSource): Promise<LocalAttachment> {
+export function addAttachment(
+  library: Library,
+  attachment: NewAttachment,
+  source: FileSource,
+): Promise<LocalAttachment> {
   return createAttachment(library, attachment, (id) => library.files.adopt(id, source));
 }
 
 /** The file store must hold the original's bytes. */
-export function copyAttachment(library: Library, original: LocalAttachment, meetingId: string): Promise<LocalAttachment> {
+export function copyAttachment(
+  library: Library,
+  original: LocalAttachment,
+  meetingId: string,
+): Promise<LocalAttachment> {
   const { kind, fileName, mimeType, sizeBytes } = original;
   const copy = { meetingId, kind, fileName, mimeType, sizeBytes };
   return createAttachment(library, copy, (id) => library.files.copy(original.id, id));

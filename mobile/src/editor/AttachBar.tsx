@@ -64,7 +64,11 @@ export function AttachBar({ note, meetingId, recorder, isHidden }: AttachBarProp
   );
 }
 
-function AttachButton({ icon: Icon, label, ...props }: TouchableProps & { icon: LucideIcon; label: string }): ReactElement {
+function AttachButton({
+  icon: Icon,
+  label,
+  ...props
+}: TouchableProps & { icon: LucideIcon; label: string }): ReactElement {
   const isWide = useIsWide();
   return (
     <Touchable {...props} style={[styles.button, isWide ? styles.wide : styles.narrow]}>
@@ -79,7 +83,12 @@ function AttachButton({ icon: Icon, label, ...props }: TouchableProps & { icon: 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
   hidden: { display: 'none' },
-  button: { minHeight: TOUCH_TARGET_PX, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+  button: {
+    minHeight: TOUCH_TARGET_PX,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
   narrow: { flex: 1, gap: 2, paddingVertical: SPACE.xs },
   wide: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACE.md },
   label: { textAlign: 'center' },

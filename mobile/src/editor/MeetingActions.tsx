@@ -51,7 +51,12 @@ export function MeetingActions({ meeting, onRecordings }: MeetingActionsProps): 
   return (
     <>
       {hasRecordings && (
-        <IconButton testID="open-recordings" icon={AudioLines} label={t('recordings.title')} onPress={onRecordings} />
+        <IconButton
+          testID="open-recordings"
+          icon={AudioLines}
+          label={t('recordings.title')}
+          onPress={onRecordings}
+        />
       )}
       <IconButton
         testID="meeting-menu"

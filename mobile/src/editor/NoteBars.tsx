@@ -34,7 +34,11 @@ export function NoteBars(props: Omit<ComponentProps<typeof AttachBar>, 'isHidden
       <View style={styles.formats}>
         <FormatBar note={props.note} />
         {isKeyboardUp && (
-          <IconButton icon={KeyboardOff} label={t('tools.hideKeyboard')} onPress={() => props.note.send({ type: 'blur' })} />
+          <IconButton
+            icon={KeyboardOff}
+            label={t('tools.hideKeyboard')}
+            onPress={() => props.note.send({ type: 'blur' })}
+          />
         )}
       </View>
       <AttachBar {...props} isHidden={isKeyboardUp && !isWide} />

@@ -55,7 +55,10 @@ export function NoteBody({ note, meetingId, find, onOpenPdf, onPlay }: NoteBodyP
   function answer(event: PageEvent): unknown {
     switch (event.type) {
       case 'tooLarge':
-        return toast({ message: t('refusals.noteTooLarge', { limit: NOTE_MAX_BYTES / MEGABYTE }), isError: true });
+        return toast({
+          message: t('refusals.noteTooLarge', { limit: NOTE_MAX_BYTES / MEGABYTE }),
+          isError: true,
+        });
       case 'open':
         return onOpenPdf(event.id, event.page);
       case 'play':

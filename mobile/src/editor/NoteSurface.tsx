@@ -26,7 +26,9 @@ const THEME = { webview: { backgroundColor: 'transparent' } };
 /** Runs the note page in tentap's web view. */
 export function NoteSurface({ connect, onEvent, onLoadFailed }: NoteSurfaceProps): ReactElement {
   const editor = useEditorBridge({ customSource: notePageHtml, bridgeExtensions: BRIDGES, theme: THEME });
-  const send = useEffectEvent((command: PageCommand) => (editor as typeof editor & NoteBridge).sendToNote(command));
+  const send = useEffectEvent((command: PageCommand) =>
+    (editor as typeof editor & NoteBridge).sendToNote(command),
+  );
   useEffect(() => connect((command) => send(command)), [connect]);
 
   // The system may end a web view's process. A new view starts again, and is given the text so far.
@@ -38,7 +40,9 @@ export function NoteSurface({ connect, onEvent, onLoadFailed }: NoteSurfaceProps
       key={generation}
       testID="note-web-view"
       editor={editor}
-      onMessage={({ nativeEvent }) => onEvent((JSON.parse(nativeEvent.data) as NoteMessage).payload as PageEvent)}
+      onMessage={({ nativeEvent }) =>
+        onEvent((JSON.parse(nativeEvent.data) as NoteMessage).payload as PageEvent)
+      }
       onContentProcessDidTerminate={restart}
       onRenderProcessGone={restart}
       onError={onLoadFailed}

@@ -25,7 +25,13 @@ interface NoteWorkspaceProps extends RouteProps<'Meeting'> {
 }
 
 /** The note with its bars, and a PDF beside it where there is room. */
-export function NoteWorkspace({ note, recorder, onPlay, route, navigation }: NoteWorkspaceProps): ReactElement {
+export function NoteWorkspace({
+  note,
+  recorder,
+  onPlay,
+  route,
+  navigation,
+}: NoteWorkspaceProps): ReactElement {
   const { meetingId, find, pdf: pdfId, page } = route.params;
   const styles = useStyles();
   const { attempt } = useFeedback();
@@ -35,7 +41,10 @@ export function NoteWorkspace({ note, recorder, onPlay, route, navigation }: Not
   const movedTo = useNoteStatus(note, (status) => status.movedTo);
   const [jumps, setJumps] = useState(0);
 
-  useEffect(() => navigation.addListener('blur', () => attempt(() => note.save())), [navigation, note, attempt]);
+  useEffect(
+    () => navigation.addListener('blur', () => attempt(() => note.save())),
+    [navigation, note, attempt],
+  );
   useEffect(() => {
     if (movedTo) navigation.setParams({ meetingId: movedTo });
   }, [navigation, movedTo]);
@@ -63,7 +72,9 @@ export function NoteWorkspace({ note, recorder, onPlay, route, navigation }: Not
             page={page}
             jumpKey={jumps}
             // Once the reader has moved on, a reload should open where they are.
-            onPage={(reached) => page !== undefined && reached !== page && navigation.setParams({ page: undefined })}
+            onPage={(reached) =>
+              page !== undefined && reached !== page && navigation.setParams({ page: undefined })
+            }
             onAddToNote={(reference) => attempt(() => note.insert(pageLinkHtml(pdf, reference)))}
             onClose={() => navigation.setParams({ pdf: undefined, page: undefined })}
           />

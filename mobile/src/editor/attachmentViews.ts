@@ -7,7 +7,11 @@ import type { AttachmentView } from './protocol';
 
 const UNTROUBLED_STATES: PdfCardState[] = ['uploading', 'downloading', 'waitingForText', 'searchable'];
 
-export function viewOf(attachment: AttachmentOnDevice, transfer: number | undefined, reachable: boolean): AttachmentView {
+export function viewOf(
+  attachment: AttachmentOnDevice,
+  transfer: number | undefined,
+  reachable: boolean,
+): AttachmentView {
   const { id, kind, fileName: name, pageCount, sizeBytes, storagePath, uploadState } = attachment;
   const state = cardStateOf(attachment, transfer);
   const pages = pageCount === null ? '' : i18n.t('card.pages', { count: pageCount });
@@ -26,5 +30,7 @@ export function viewOf(attachment: AttachmentOnDevice, transfer: number | undefi
 }
 
 export function cardHtmlOf({ id, kind }: LocalAttachment): string {
-  return kind === 'pdf' ? `<div data-type="pdf" data-attachment-id="${id}"></div>` : `<img data-attachment-id="${id}">`;
+  return kind === 'pdf'
+    ? `<div data-type="pdf" data-attachment-id="${id}"></div>`
+    : `<img data-attachment-id="${id}">`;
 }

@@ -43,7 +43,13 @@ export async function openNoteController(
   const draft = await openNoteDraft(library, meetingId);
   const listeners = new Set<() => void>();
   const standing = new Map<string, PageCommand>();
-  let status: NoteStatus = { tools: null, isUnsaved: false, failure: undefined, isConfirmed: false, movedTo: null };
+  let status: NoteStatus = {
+    tools: null,
+    isUnsaved: false,
+    failure: undefined,
+    isConfirmed: false,
+    movedTo: null,
+  };
   let toPage: SendCommand | null = null;
   let hasStarted = false;
   let search: PageCommand | null = null;
@@ -77,8 +83,12 @@ export async function openNoteController(
 
   const stops = [
     registerPendingWork('note', () => writer.save()),
-    draft.watch((notice) => (notice.kind === 'moved' ? update({ movedTo: notice.meetingId }) : writer.showStoredNote())),
-    library.subscribe((changes) => changes.some(({ topic }) => SYNC_STATE_TOPICS.includes(topic)) && checkConfirmed()),
+    draft.watch((notice) =>
+      notice.kind === 'moved' ? update({ movedTo: notice.meetingId }) : writer.showStoredNote(),
+    ),
+    library.subscribe(
+      (changes) => changes.some(({ topic }) => SYNC_STATE_TOPICS.includes(topic)) && checkConfirmed(),
+    ),
     parkedSaves.parkOnExit(library.userId, () => {
       const content = writer.unsavedContent();
       return content && draft.prepare(content);
@@ -104,7 +114,8 @@ export async function openNoteController(
       writer.hear(event);
       if (event.type === 'loaded' && search) send(search);
     },
-    insert: async (html) => (isShown() ? send({ type: 'insert', html }) : appendToNote(library, meetingId, html)),
+    insert: async (html) =>
+      isShown() ? send({ type: 'insert', html }) : appendToNote(library, meetingId, html),
     save: () => writer.save(),
     markOf: (blockId) => writer.markOf(blockId),
     getStatus: () => status,

@@ -21,12 +21,17 @@ interface CardActions {
   adoptPasted(ids: string[]): Promise<void>;
 }
 
-export function useCardActions(note: NoteController, meetingId: string, openPdf: (id: string) => void): CardActions {
+export function useCardActions(
+  note: NoteController,
+  meetingId: string,
+  openPdf: (id: string) => void,
+): CardActions {
   const { t } = useTranslation();
   const { library, sync } = useOpenAccount();
   const { toast, attempt, askText, openMenu } = useFeedback();
   const { sharePdf } = usePdfActions();
-  const find = (id: string): Promise<AttachmentOnDevice | null> => library.read((sql) => findAttachment(sql, id));
+  const find = (id: string): Promise<AttachmentOnDevice | null> =>
+    library.read((sql) => findAttachment(sql, id));
 
   async function rename({ id, fileName }: AttachmentOnDevice): Promise<void> {
     const name = await askText({
@@ -43,8 +48,13 @@ export function useCardActions(note: NoteController, meetingId: string, openPdf:
     if (inNote) note.send({ type: 'removeCard', id });
     else await setAttachmentDeleted(library, id, true);
     const undo = (): unknown =>
-      inNote && note.isShown() ? note.send({ type: 'restoreCard', id }) : setAttachmentDeleted(library, id, false);
-    toast({ message: t('card.removed', { name }), action: { label: t('common.undo'), onPress: () => attempt(undo) } });
+      inNote && note.isShown()
+        ? note.send({ type: 'restoreCard', id })
+        : setAttachmentDeleted(library, id, false);
+    toast({
+      message: t('card.removed', { name }),
+      action: { label: t('common.undo'), onPress: () => attempt(undo) },
+    });
   }
 
   async function loadPhoto(id: string): Promise<Photo> {

@@ -7,7 +7,10 @@ import { describeError } from '../i18n/describeError';
 import { openNoteController, type NoteController, type NoteStatus } from './noteController';
 
 /** Opens a meeting's note, and saves it when the screen goes. */
-export function useNoteController(meetingId: string, currentMark: () => AudioMark | null): QueryState<NoteController> {
+export function useNoteController(
+  meetingId: string,
+  currentMark: () => AudioMark | null,
+): QueryState<NoteController> {
   const library = useLibrary();
   const { attempt } = useFeedback();
   const [tries, setTries] = useState(0);
@@ -21,7 +24,15 @@ export function useNoteController(meetingId: string, currentMark: () => AudioMar
       (error: unknown) => setOpened({ error: describeError(error) }),
     );
     // An open note queues its save at once, ahead of the library's own closing.
-    return () => attempt(() => note?.close() ?? opening.then((late) => late.close(), () => undefined));
+    return () =>
+      attempt(
+        () =>
+          note?.close() ??
+          opening.then(
+            (late) => late.close(),
+            () => undefined,
+          ),
+      );
   }, [library, meetingId, currentMark, attempt, tries]);
 
   return { data: opened.data, error: opened.error, reload: () => setTries(tries + 1) };

@@ -15,7 +15,10 @@ interface PdfImport {
 }
 
 /** Nothing waits on the picker, because a cancelled one may never answer. */
-export function usePdfImport(meetingId: string, onAdded: (attachment: LocalAttachment) => void): PdfImport {
+export function usePdfImport(
+  meetingId: string,
+  onAdded: (attachment: LocalAttachment) => unknown,
+): PdfImport {
   const { t } = useTranslation();
   const library = useLibrary();
   const { toast, attempt } = useFeedback();

@@ -11,6 +11,7 @@ import { useShortcut } from '../hooks/useShortcut';
 import { host } from '../platform/host';
 import { AllTodosScreen } from '../screens/AllTodosScreen';
 import { MeetingFormScreen } from '../screens/MeetingFormScreen';
+import { MeetingScreen } from '../screens/MeetingScreen';
 import { PdfViewerScreen } from '../screens/PdfViewerScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -77,6 +78,7 @@ export function AppNavigator(): ReactElement {
 
       <Stack.Screen name="MeetingForm" component={MeetingFormScreen} />
 
+      <Stack.Screen name="Meeting" component={MeetingScreen} />
       <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
       <Stack.Screen name="AllTodos" component={AllTodosScreen} />
       <Stack.Screen name="TodoForm" component={TodoFormScreen} />

@@ -50,11 +50,23 @@ function OneMeeting(props: RouteProps<'Meeting'>): ReactElement {
       <Loaded query={meetingQuery}>
         {() => (
           <Loaded query={noteQuery}>
-            {(note) => <NoteWorkspace {...props} note={note} recorder={recorder} onPlay={(from) => setPlayer({ from })} />}
+            {(note) => (
+              <NoteWorkspace
+                {...props}
+                note={note}
+                recorder={recorder}
+                onPlay={(from) => setPlayer({ from })}
+              />
+            )}
           </Loaded>
         )}
       </Loaded>
-      <RecordingsSheet meetingId={meetingId} visible={player !== null} playFrom={player?.from} onClose={() => setPlayer(null)} />
+      <RecordingsSheet
+        meetingId={meetingId}
+        visible={player !== null}
+        playFrom={player?.from}
+        onClose={() => setPlayer(null)}
+      />
     </Screen>
   );
 }

@@ -17,8 +17,12 @@ import { SearchMatch } from './searchMatch';
 /** Keeps the caret this far from the edge, and so clear of the toolbar. */
 const CARET_MARGIN_PX = 48;
 
-const savedBytes = (doc: NoteNode): number => doc.children.reduce(
-(bytes, block) => bytes + STAMP_MAX_BYTES * (block.type.name === 'conflictedCopy' ? 1 + block.childCount : 1), htmlBytes(doc));
+const savedBytes = (doc: NoteNode): number =>
+  doc.children.reduce(
+    (bytes, block) =>
+      bytes + STAMP_MAX_BYTES * (block.type.name === 'conflictedCopy' ? 1 + block.childCount : 1),
+    htmlBytes(doc),
+  );
 
 /** Declines an edit that would take the note past its limit. One that shortens it is always allowed. */
 const sizeLimit = (context: PageContext): Extension =>

@@ -78,6 +78,10 @@ export const PAGE_STYLES = `
 
 export function applyAppearance(page: HTMLElement, { scheme, fontScale }: Appearance): void {
   page.dataset.scheme = scheme;
-  const variables = { ...(scheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE), scheme, 'font-scale': String(fontScale) };
+  const variables = {
+    ...(scheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE),
+    scheme,
+    'font-scale': String(fontScale),
+  };
   for (const [name, value] of Object.entries(variables)) page.style.setProperty(`--${name}`, value);
 }
