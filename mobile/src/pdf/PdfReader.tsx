@@ -70,6 +70,8 @@ export function PdfReader(props: PdfReaderProps): ReactElement {
       inputProps: { inputMode: 'numeric' },
     });
     if (answer !== null) goToPage(Number(answer));
+    // The dialog holds the focus until it has gone.
+    setTimeout(() => surface.current?.focus());
   }
 
   function closeFind(): void {
@@ -102,7 +104,7 @@ export function PdfReader(props: PdfReaderProps): ReactElement {
   }, [isOpen]);
 
   const reportPage = useEffectEvent((reached: number) => props.onPage?.(reached));
-  useEffect(() => reportPage(page), [page]);
+  useEffect(() => void reportPage(page), [page]);
 
   const obstacle = pdf.textState === null ? t('pdfFind.waitingForText') : t(`pdfState.${textStateOf(pdf)}`);
   return (

@@ -1,9 +1,15 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { showDocument, type DocumentView } from './browser/documentView';
 import { loadPdfjs } from './browser/loadPdfjs';
-import type { SurfaceProps } from './surface.types';
+import type { SurfaceFailure, SurfaceProps } from './surface.types';
 
 export const READS_TEXT = true;
+
+/** pdf.js reports a file's faults as its own exceptions. Anything else, such as a missing worker, is not the file's. */
+function failureOf({ name }: Error): SurfaceFailure {
+  if (name === 'PasswordException') return 'password';
+  return name.endsWith('Exception') ? 'damaged' : 'viewer';
+}
 
 export function PdfSurface({ ref, label, found, events, ...opening }: SurfaceProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
@@ -21,13 +27,9 @@ export function PdfSurface({ ref, label, found, events, ...opening }: SurfacePro
       events,
       signal,
     };
-    loadPdfjs().then(
-      (pdfjs) =>
-        showDocument(pdfjs, options).then(setView, (error: Error) => {
-          if (!signal.aborted) events.onFailure(error.name === 'PasswordException' ? 'password' : 'damaged');
-        }),
-      () => events.onFailure('viewer'),
-    );
+    loadPdfjs()
+      .then((pdfjs) => showDocument(pdfjs, options))
+      .then(setView, (error: Error) => signal.aborted || events.onFailure(failureOf(error)));
     return () => closing.abort();
   }, [source, password, startPage, events]);
 

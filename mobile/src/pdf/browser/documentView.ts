@@ -45,6 +45,10 @@ async function openDocument(
     disableAutoFetch: true,
     verbosity: core.VerbosityLevel.ERRORS,
   });
+  // pdf.js takes Acrobat 9's passwords as Latin-1, where the format has UTF-8, so that is tried next.
+  const otherSpellings = [String.fromCharCode(...new TextEncoder().encode(password))];
+  task.onPassword = (answer: (next: string | Error) => void) =>
+    answer(otherSpellings.pop() ?? new Error('Wrong password'));
   signal.addEventListener('abort', () => void task.destroy());
   return task.promise;
 }
