@@ -8,8 +8,8 @@ export const DEFAULT_BOUNDS = {
   pageMs: MINUTE_MS,
   /** Summed over the threads that read the file. Time spent waiting for one does not count. */
   fileMs: 5 * MINUTE_MS,
-  pdfiumBytes: 256 * MEGABYTE,
-  pdfjsBytes: 512 * MEGABYTE,
+  pdfiumBytes: 96 * MEGABYTE,
+  pdfjsBytes: 400 * MEGABYTE,
   pages: 20_000,
   textChars: 16_000_000,
   /** Calls of `POST /files/pdf-text` under way at once. */

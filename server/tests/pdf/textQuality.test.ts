@@ -128,6 +128,11 @@ describe('other scripts', () => {
     expect(await textOfGlyphs(['ل', lamAlef, 'خ', ' ', 'في'])).toBe('في خلال');
   });
 
+  test('a span’s own text is taken once, with its marks in place', async () => {
+    const span = (text: string) => spelledAs(text, '(#) Tj 6 0 Td');
+    expect(await textOfOperators(['םָ', 'וֹ', 'לְ', 'שָׁ'].map(span).join(' '))).toBe('שָׁלְוֹםָ'.normalize('NFC'));
+  });
+
   test('a cluster of several glyphs leaves no space in its word', async () => {
     const cluster = (text: string) => spelledAs(text, '(#) Tj 6 0 Td (#) Tj 6 0 Td');
     const operators = `${['को', 'शि', 'का'].map(cluster).join(' ')} ( x) Tj`;

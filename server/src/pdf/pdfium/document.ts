@@ -27,6 +27,7 @@ function blockReader({ fd }: PdfSource): (target: Uint8Array, position: number) 
 
 export class PdfiumDocument {
   readonly pageCount: Slice['pageCount'];
+  pagesRead = 0;
   private readonly handle: number;
   private readonly cleanUps: (() => void)[] = [];
   private readonly form: number = 0;
@@ -70,6 +71,7 @@ export class PdfiumDocument {
 
   readPage(index: number): PdfiumPage | null {
     const { call } = this.engine;
+    this.pagesRead++;
     const page = call.FPDF_LoadPage(this.handle, index);
     if (!page) return null;
     const layer = TextLayer.upright(this.engine, page);

@@ -6,6 +6,8 @@ import { startEngine } from './engine';
 
 /** After this long a thread hands the rest of its pages back, so that another account can have a turn. */
 const SLICE_MS = 200;
+/** PDFium keeps every object that it has parsed until the file is closed, so a long file is opened anew. */
+const REOPEN_AFTER_PAGES = 400;
 
 export async function servePdfium(port: MessagePort, setup: ThreadSetup): Promise<void> {
   // On Linux this lowers the calling thread alone. Elsewhere it would lower the whole server.
@@ -22,7 +24,7 @@ export async function servePdfium(port: MessagePort, setup: ThreadSetup): Promis
     const slice: Slice = { pageCount: 'damaged', pages: [], hasCrashed: false, heapBytes: 0 };
     const endAt = performance.now() + SLICE_MS;
     try {
-      if (document?.source.id !== source.id) closeDocument();
+      if (document?.source.id !== source.id || document.pagesRead > REOPEN_AFTER_PAGES) closeDocument();
       document ??= new PdfiumDocument(engine, source);
       slice.pageCount = document.pageCount;
       for (let index = from; index < to && (index === from || performance.now() < endAt); index++) {

@@ -42,8 +42,7 @@ function splitLines(pieces: string[], places: (Place | undefined)[]): number[][]
 }
 
 function belongTogether(a: Cluster, b: Cluster): boolean {
-  if (a.place.span ?? b.place.span) return a.place.span?.id === b.place.span?.id;
-  if (isBlank(a.text) || isBlank(b.text)) return false;
+  if ([a, b].some(({ text, place }) => place.span ?? isBlank(text))) return false;
   const isOneWord =
     LATIN.test(a.text.slice(-1) + b.text) && Math.abs(gapBetween(a.place, b.place)) < WORD_GAP;
   return isOneWord || a.place.origin === b.place.origin;
@@ -52,13 +51,19 @@ function belongTogether(a: Cluster, b: Cluster): boolean {
 /** Joins the characters of each ligature or cluster, in reading order, and those of each Latin word. */
 function joinClusters(characters: Cluster[]): Cluster[] {
   const clusters: Cluster[] = [];
+  const spans = new Map<number, Cluster>();
   for (const { text, place } of characters) {
     const last = clusters.at(-1);
-    if (last && belongTogether(last, { text, place })) {
-      last.text += text;
-      last.place.start = Math.min(last.place.start, place.start);
-      last.place.end = Math.max(last.place.end, place.end);
-    } else clusters.push({ text, place: { ...place } });
+    const isOfLast = last && belongTogether(last, { text, place });
+    const whole = place.span ? spans.get(place.span.id) : isOfLast && last;
+    if (whole) {
+      whole.text += text;
+      whole.place.start = Math.min(whole.place.start, place.start);
+      whole.place.end = Math.max(whole.place.end, place.end);
+    } else {
+      clusters.push({ text, place: { ...place } });
+      if (place.span) spans.set(place.span.id, clusters.at(-1)!);
+    }
   }
   for (const cluster of clusters) {
     const { text, place } = cluster;
