@@ -70,8 +70,9 @@ describe('Latin text', () => {
   });
 
   test('a shadow does not double a ligature', async () => {
-    const word = `(o) Tj 6 0 Td ${spelledAs('ffi', '(#) Tj')} 6 0 Td (ce) Tj`;
-    expect(await textOfOperators(`${word} -11.5 -0.5 Td ${word}`)).toBe('office');
+    const rest = [...'ciently'].map((letter) => `(${letter}) Tj 6 0 Td`).join(' ');
+    const word = `(e) Tj 6 0 Td ${spelledAs('ffi', '(#) Tj')} 6 0 Td ${rest}`;
+    expect(await textOfOperators(`${word} -53.5 -0.5 Td ${word}`)).toBe('efficiently');
   });
 
   test('columns are read one after the other', async () => {
@@ -85,8 +86,10 @@ describe('Latin text', () => {
   });
 
   test('text drawn sideways is read in order', async () => {
-    const sideways = '0 1 -1 0 100 100 Tm (first line) Tj 0 -12 Td (second line) Tj 0 -12 Td (third) Tj';
-    expect(await textOfOperators(sideways)).toBe('first line\nsecond line\nthird');
+    const lines = ['first line', 'second line', 'third'].map((line) => `(${line}) Tj 0 -12 Td`);
+    expect(await textOfOperators(`0 -1 1 0 300 700 Tm ${lines.join(' ')}`)).toBe(
+      'first line\nsecond line\nthird',
+    );
   });
 
   test('control characters in a page neither split it nor reach the database', async () => {
@@ -129,14 +132,19 @@ describe('other scripts', () => {
   });
 
   test('a span’s own text is taken once, with its marks in place', async () => {
-    const span = (text: string) => spelledAs(text, '(#) Tj 6 0 Td');
-    expect(await textOfOperators(['םָ', 'וֹ', 'לְ', 'שָׁ'].map(span).join(' '))).toBe('שָׁלְוֹםָ'.normalize('NFC'));
+    const spans = ['ם', 'וֹ', 'ל', 'שָׁ'].map((text) => spelledAs(text, '(#) Tj 6 0 Td'));
+    expect(await textOfOperators(`(1 ) Tj 12 0 Td ${spans.join(' ')}`)).toBe('שָׁלוֹם 1'.normalize('NFC'));
   });
 
   test('a cluster of several glyphs leaves no space in its word', async () => {
     const cluster = (text: string) => spelledAs(text, '(#) Tj 6 0 Td (#) Tj 6 0 Td');
     const operators = `${['को', 'शि', 'का'].map(cluster).join(' ')} ( x) Tj`;
     expect(await textOfOperators(operators)).toBe('कोशिका x');
+  });
+
+  test('a mark drawn over the next letter does not repeat its cluster', async () => {
+    const operators = `${spelledAs('มี', '(#) Tj 7 0 Td (*) Tj')} -1 0 Td ${spelledAs('ด', '(%) Tj')} 6 0 Td ( x) Tj`;
+    expect(await textOfOperators(operators)).toBe('มีด x');
   });
 
   test('a page in a font that PDFium cannot map is read by pdf.js, between pages that it can', async () => {
