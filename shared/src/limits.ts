@@ -1,5 +1,8 @@
 export const MEGABYTE = 1024 * 1024;
 
+/** Counts code points, so that an emoji or a rare CJK character is one character. */
+export const countChars = (text: string): number => [...text].length;
+
 export const SUBJECT_NAME_MAX_CHARS = 60;
 export const SUBJECT_DETAIL_MAX_CHARS = 80;
 export const MEETING_TITLE_MAX_CHARS = 80;

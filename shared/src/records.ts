@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  countChars,
   FILE_NAME_MAX_CHARS,
   MEETING_TITLE_MAX_CHARS,
   SUBJECT_DETAIL_MAX_CHARS,
@@ -9,9 +10,6 @@ import {
 } from './limits';
 
 // A rule's message is a code. The app words it from its locale file, and the server names the field.
-
-/** Counts code points, so that an emoji or a rare CJK character is one character. */
-export const countChars = (text: string): number => [...text].length;
 
 const limitedText = (maxChars: number): z.ZodString =>
   z

@@ -1,4 +1,4 @@
-import { countChars } from './records';
+import { countChars } from './limits';
 
 /** Adds an ending such as " (2)", and shortens the title if the two would not fit. */
 export function withEnding(title: string, ending: string, maxChars: number): string {

@@ -1,6 +1,5 @@
 import { fold } from '@class-notes/shared/fold';
-import { SEARCH_MIN_CHARS } from '@class-notes/shared/limits';
-import { countChars } from '@class-notes/shared/records';
+import { countChars, SEARCH_MIN_CHARS } from '@class-notes/shared/limits';
 
 export const QUERY_MAX_CHARS = 200;
 /** Ranking keeps one bit for each term. */
