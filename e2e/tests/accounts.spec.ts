@@ -1,4 +1,6 @@
+import { createResetLink } from '../../server/src/auth/resetLinks';
 import { expect, test } from '../fixtures';
+import { AppPage } from '../pages/AppPage';
 
 /** The size of everything in the page's private file system. */
 const storedBytes = (page) =>
@@ -94,4 +96,27 @@ test('deleting the account clears the other device too @phone', async ({ app, op
   await expect(other.text(/This account was deleted/)).toBeVisible();
   await other.enter('sign-up');
   await expect(other.text('No subjects yet')).toBeVisible();
+});
+
+test('a reset link sets the password once, and signs the open tab out @phone', async ({
+  app,
+  server,
+  context,
+}) => {
+  await app.addSubject('Biology');
+  const { pathname, search } = new URL(await createResetLink(server.services, app.email));
+  const tab = new AppPage(await context.newPage(), app.email);
+  for (const outcome of [/Your password is changed/, /This link has expired or been used/]) {
+    await tab.page.goto(pathname + search);
+    await tab.byId('password').fill('a brand new password');
+    await tab.byId('save').click();
+    await expect(tab.text(outcome)).toBeVisible();
+  }
+  await tab.expectAccessible();
+  await tab.page.close();
+
+  await app.comeToFront();
+  await expect(app.text(/Sign in again/)).toBeVisible();
+  await app.enter('sign-in', app.email, 'a brand new password');
+  await expect(app.subjectCard('Biology')).toBeVisible();
 });

@@ -37,10 +37,15 @@ export function AccountGate({ serverUrl, user, holder, children }: AccountGatePr
   return (
     <FullPage>
       {opening.step === 'elsewhere' && (
-        <EmptyState icon={AppWindow} title={t('app.openElsewhere')} hint={t('app.openElsewhereHint')} />
+        <EmptyState
+          headingLevel={1}
+          icon={AppWindow}
+          title={t('app.openElsewhere')}
+          hint={t('app.openElsewhereHint')}
+        />
       )}
       {opening.step === 'failed' && (
-        <EmptyState icon={CircleAlert} title={t('app.openFailed')} hint={opening.message}>
+        <EmptyState headingLevel={1} icon={CircleAlert} title={t('app.openFailed')} hint={opening.message}>
           <Button label={t('common.retry')} onPress={() => host.restart()} />
         </EmptyState>
       )}

@@ -17,7 +17,12 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
     if (!this.state.crashed) return this.props.children;
     return (
       <FullPage>
-        <EmptyState icon={CircleAlert} title={i18n.t('app.crashed')} hint={i18n.t('app.crashedHint')}>
+        <EmptyState
+          headingLevel={1}
+          icon={CircleAlert}
+          title={i18n.t('app.crashed')}
+          hint={i18n.t('app.crashedHint')}
+        >
           <Button label={i18n.t('app.restart')} onPress={() => host.restart()} />
         </EmptyState>
       </FullPage>

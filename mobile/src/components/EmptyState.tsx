@@ -9,11 +9,19 @@ interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
   hint?: string;
+  /** 1 on a page with no header. */
+  headingLevel?: 1 | 2;
   /** The next action. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon: Icon, title, hint, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon: Icon,
+  title,
+  hint,
+  headingLevel = 2,
+  children,
+}: EmptyStateProps): ReactElement {
   const palette = usePalette();
   return (
     <ScrollView
@@ -22,7 +30,7 @@ export function EmptyState({ icon: Icon, title, hint, children }: EmptyStateProp
       contentContainerStyle={styles.content}
     >
       <Icon aria-hidden size={64} strokeWidth={1.25} color={palette.muted} />
-      <AppText variant="title" headingLevel={2} style={styles.text}>
+      <AppText variant="title" headingLevel={headingLevel} style={styles.text}>
         {title}
       </AppText>
       {hint && (

@@ -37,7 +37,7 @@ export function FormBody<Values extends FieldValues, Parsed, Saved>({
   const { isDirty } = form.formState;
   const isDone = saved !== undefined;
 
-  usePreventRemove(isDirty && !isDone, ({ data }) => {
+  usePreventRemove(isDirty && !isBusy && !isDone, ({ data }) => {
     const question = { title: t('forms.discardTitle'), confirmLabel: t('forms.discard'), destructive: true };
     void confirm(question).then((discard) => discard && navigation.dispatch(data.action));
   });
