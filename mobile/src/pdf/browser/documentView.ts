@@ -169,7 +169,7 @@ export async function showDocument(pdfjs: Pdfjs, options: ViewOptions): Promise<
       awaitedMatch = revealMatch(match) ? null : match;
     },
     setFound: (found) => highlights.setFound(found),
-    focus: () => container.focus({ preventScroll: true }),
+    focus: () => container.focus({ preventScroll: true, focusVisible: false }),
     readPageText: (page) => readPageText(pdf, page),
     pageCount: pdf.numPages,
   };

@@ -86,4 +86,5 @@ export default class NativePdfView extends Component {
   }
 }
 
-export const Commands = { setNativePage: (view, page) => view.scrollTo(page) };
+// React Native's Babel preset refuses an export of this name.
+exports.Commands = { setNativePage: (view, page) => view.scrollTo(page) };
