@@ -114,6 +114,12 @@ describe('other scripts', () => {
     expect(await textOfGlyphs(line)).toBe('רצף DNA משנת 1953 בגרעין');
   });
 
+  test('a Latin word that JavaScript also knows stays text', async () => {
+    expect(await textOfGlyphs([...turnedRound(' ריק'), ...'constructor', ...turnedRound('זהו ')])).toBe(
+      'זהו constructor ריק',
+    );
+  });
+
   test('a Hebrew phrase in an English line keeps its word order', async () => {
     const line = [...'The phrase ', ...turnedRound('שלום עולם'), ...' greets everyone'];
     expect(await textOfGlyphs(line)).toBe('The phrase שלום עולם greets everyone');

@@ -2,7 +2,7 @@ import { createCipheriv, createHash, randomBytes } from 'node:crypto';
 import { PDFDocument, PDFHexString, PDFName, PDFRawStream, PDFString, StandardFonts } from 'pdf-lib';
 import type { PDFFont, PDFPage } from 'pdf-lib';
 
-export interface PdfOptions {
+interface PdfOptions {
   /** Pads the file to exactly this size. */
   sizeBytes?: number;
   /** Needed to open the file. */

@@ -1,8 +1,9 @@
 import type { PdfiumPage } from '../messages';
 import { attachAccents } from './accents';
+import { RIGHT_TO_LEFT } from './bidi';
 import { SOFT_HYPHEN, UNKNOWN_GLYPH, type Glyphs } from './glyphs';
 import { removeRepeatedSpans, removeShadowLigatures } from './repeats';
-import { RIGHT_TO_LEFT, reorderRightToLeft } from './rightToLeft';
+import { reorderRightToLeft } from './rightToLeft';
 import { removeFalseBlanks } from './spacing';
 import { tidyText } from './tidy';
 

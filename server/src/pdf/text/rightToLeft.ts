@@ -1,5 +1,6 @@
 // PDFium turns Arabic and Hebrew round piece by piece. That swaps words in mixed lines, reverses ligatures and
 // leaves spaces inside words. So these lines are read again from where their glyphs stand.
+import { logicalOrder, RIGHT_TO_LEFT } from './bidi';
 import {
   gapBetween,
   hasWordGap,
@@ -12,15 +13,10 @@ import {
   type Place,
 } from './glyphs';
 
-export const RIGHT_TO_LEFT =
-  /[\u05D0-\u05F2\u0620-\u064A\u066E-\u06D3\u0750-\u077F\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const MARK = /^\p{M}+$/u;
-const LETTER = /\p{L}/u;
 const LATIN = /^[A-Za-z]+$/;
-const DIGIT = /\p{N}/u;
 /** Ligatures that PDFium expands from one code point, in the right order. */
 const IN_ORDER = /^(?:\u0644[\u0622\u0623\u0625\u0627]|\u0627\u0644\u0644\u0647)$/;
-const MIRRORED: Record<string, string> = { '(': ')', ')': '(', '[': ']', ']': '[' };
 
 interface Cluster {
   text: string;
@@ -90,7 +86,9 @@ function visualOrder(characters: Cluster[], hasWrittenSpaces: boolean): string[]
     }
     const marks = between.filter(({ text }) => !isBlank(text));
     const lacksSpace = hasWrittenSpaces && marks.length === between.length;
-    if (previous && hasWordGap(previous.place, cluster.place, lacksSpace)) units.push(' ');
+    // A letter's tail may reach across the gap before it, so the gap is measured to its origin.
+    const body = { ...cluster.place, start: Math.max(cluster.place.start, cluster.place.origin) };
+    if (previous && hasWordGap(previous.place, body, lacksSpace)) units.push(' ');
     const at = units.push(cluster.text) - 1;
     for (const { text, place } of marks) {
       units[previous && middleOf(place) < previous.place.end ? previous.at : at] += text;
@@ -98,49 +96,6 @@ function visualOrder(characters: Cluster[], hasWrittenSpaces: boolean): string[]
     [previous, between] = [{ place: cluster.place, at }, []];
   }
   return units;
-}
-
-/** Files and PDFium each may have mirrored a bracket, so its side of the word decides which way it faces. */
-const faceBrackets = (line: string): string =>
-  line
-    .replace(/(?<=^| )[)\]](?=[\p{L}\p{N}])/gu, (bracket) => MIRRORED[bracket]!)
-    .replace(/(?<=[\p{L}\p{M}\p{N}])[([](?=$|[ .,:\u060C])/gu, (bracket) => MIRRORED[bracket]!);
-
-/** Undoes the bidirectional algorithm (UAX #9) for one line without nesting. */
-function logicalOrder(units: string[]): string {
-  const kinds = units
-    .map((unit) =>
-      RIGHT_TO_LEFT.test(unit)
-        ? 'R'
-        : LETTER.test(unit)
-          ? 'L'
-          : DIGIT.test(unit)
-            ? 'N'
-            : unit === ' '
-              ? ' '
-              : '.',
-    )
-    .join('');
-  const strong = kinds.replace(/[^LR]/g, '');
-  const isRightToLeft =
-    strong.at(0) === strong.at(-1)
-      ? strong.startsWith('R')
-      : 2 * strong.replaceAll('L', '').length >= strong.length;
-
-  const turnRound = (from: number, to: number): string => {
-    // Latin phrases and numbers keep their own direction.
-    const runs = kinds.slice(from, to).matchAll(/L(?:[^R]*[LN])?|N+(?:\.N+)*|./g);
-    return Array.from(runs, ({ index, 0: run }) => {
-      const text = units.slice(from + index, from + index + run.length).join('');
-      return MIRRORED[text] ?? text;
-    })
-      .reverse()
-      .join('');
-  };
-  if (isRightToLeft) return turnRound(0, units.length);
-  return Array.from(kinds.matchAll(/R(?:[^L]*R)?|./g), ({ index, 0: run }) =>
-    run.startsWith('R') ? turnRound(index, index + run.length) : units[index],
-  ).join('');
 }
 
 export function reorderRightToLeft(pieces: string[], flat: string, glyphs: Glyphs): string {
@@ -152,7 +107,7 @@ export function reorderRightToLeft(pieces: string[], flat: string, glyphs: Glyph
     const asRead = line.map((index) => pieces[index]).join('');
     if (!RIGHT_TO_LEFT.test(asRead)) return asRead;
     const characters = line.flatMap((at) => (places[at] ? { text: pieces[at]!, place: places[at] } : []));
-    return `\n${faceBrackets(logicalOrder(visualOrder(characters, hasWrittenSpaces)))}\n`;
+    return `\n${logicalOrder(visualOrder(characters, hasWrittenSpaces))}\n`;
   });
   return lines.join('');
 }

@@ -1,5 +1,5 @@
 import type { PdfiumPage } from '../messages';
-import { RIGHT_TO_LEFT } from './rightToLeft';
+import { RIGHT_TO_LEFT } from './bidi';
 
 /** The big brackets of formulas have no Unicode either, but there are few kinds of them. */
 const ALPHABET_MIN_GLYPHS = 12;
