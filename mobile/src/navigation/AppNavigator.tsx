@@ -14,6 +14,7 @@ import { MeetingFormScreen } from '../screens/MeetingFormScreen';
 import { MeetingScreen } from '../screens/MeetingScreen';
 import { PdfViewerScreen } from '../screens/PdfViewerScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { SearchScreen } from '../screens/SearchScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SubjectFormScreen } from '../screens/SubjectFormScreen';
@@ -80,6 +81,7 @@ export function AppNavigator(): ReactElement {
 
       <Stack.Screen name="Meeting" component={MeetingScreen} />
       <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="AllTodos" component={AllTodosScreen} />
       <Stack.Screen name="TodoForm" component={TodoFormScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

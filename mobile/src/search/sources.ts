@@ -1,4 +1,4 @@
-import type { Sql } from '../db/sql';
+import { firstRow, type Sql } from '../db/sql';
 
 /** A record with hits, and the meeting or to-do under which it is shown. */
 export interface Source {
@@ -37,4 +37,11 @@ export function findLiveSources(sql: Sql, keys: number[]): Promise<Source[]> {
      WHERE resultId IS NOT NULL`,
     [JSON.stringify(keys)],
   );
+}
+
+/** PDFs whose text the server has yet to read or send. */
+export async function countPdfsAwaitingText(sql: Sql): Promise<number> {
+  const statement = `SELECT count(*) AS count FROM attachments
+    WHERE kind = 'pdf' AND textState IS NULL AND deleted = 0 AND expired = 0`;
+  return (await firstRow<{ count: number }>(sql, statement))!.count;
 }
