@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { MINUTE_MS } from './durations';
 import { keepHouse } from './housekeeping';
@@ -18,13 +18,21 @@ export interface AppOptions {
   log?: FastifyBaseLogger;
 }
 
+/** Many clients name JSON on every call, also on those that have no body. */
+function allowEmptyJson(app: Api): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
+}
+
 export async function buildApp(services: Services, { webFolder, log }: AppOptions = {}): Promise<Api> {
   const { tls, trustedProxies, logLevel } = services.config;
   const app: Api = Fastify({
     https: tls ?? null,
     trustProxy: trustedProxies,
     loggerInstance: log ?? createLog(logLevel),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     // A slow transfer may take as long as it needs. Only silence ends it.
     connectionTimeout: 5 * MINUTE_MS,
     return503OnClosing: false,
@@ -33,6 +41,7 @@ export async function buildApp(services: Services, { webFolder, log }: AppOption
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
+  allowEmptyJson(app);
   logReplies(app);
   await addSafetyHeaders(app);
 

@@ -37,7 +37,7 @@ test.each([
   [{ email: 'new@example.test', password: 'x'.repeat(257) }, 'The password can have at most 256 characters.'],
   [{ email: 'new@example.test' }, expect.stringContaining('password')],
   [[], expect.stringContaining('body')],
-])('sign-up names what is wrong with %j', async (body, message) => {
+])('sign-up names what is wrong with body %#', async (body, message) => {
   expect(await errorOf(anonymous.post('/auth/signup', body))).toEqual({
     status: 400,
     code: 'invalid-request',

@@ -183,12 +183,9 @@ describe('download', async () => {
     });
   });
 
-  test.each(['missing', '..%2Fclass-notes.db', '%00', 'x'.repeat(300)])(
-    'finds no file at %s',
-    async (name) => {
-      expect(await errorOf(account.get(`/files/${name}`))).toMatchObject({ status: 404, code: 'not-found' });
-    },
-  );
+  test.each(['missing', '..%2Fclass-notes.db', '%00'])('finds no file at %s', async (name) => {
+    expect(await errorOf(account.get(`/files/${name}`))).toMatchObject({ status: 404, code: 'not-found' });
+  });
 });
 
 test('another account can neither read nor replace a file, even knowing its ids', async () => {

@@ -34,7 +34,7 @@ export class AccountWrite {
     const row = await this.db
       .selectFrom('records')
       .select('body')
-      .where((is) => is.and({ userId: this.userId, entity: entity as Entity, id }))
+      .where((is) => is.and({ userId: this.userId, entity, id }))
       .executeTakeFirst();
     return row && (JSON.parse(row.body) as RecordOf<E>);
   }
@@ -44,7 +44,7 @@ export class AccountWrite {
     const rows = await this.db
       .selectFrom('records')
       .select('body')
-      .where((is) => is.and({ userId: this.userId, entity: entity as Entity, parentId }))
+      .where((is) => is.and({ userId: this.userId, entity, parentId }))
       .execute();
     return rows.map(({ body }) => JSON.parse(body) as RecordOf<E>);
   }

@@ -15,6 +15,10 @@ export function describeRule(rule: string): string {
   return `is not valid (${rule})`;
 }
 
+/** The form parser gives no status to a form that is malformed or cut short. */
+const isBrokenForm = ({ code, message }: FastifyError): boolean =>
+  code === 'ERR_STREAM_PREMATURE_CLOSE' || /^Multipart:|multipart data$/.test(message);
+
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   const [fault] = error.validation ?? [];
@@ -25,7 +29,7 @@ function refusalFor(error: FastifyError): Refusal {
   if (DISK_FULL_CODES.includes(error.code)) {
     return new Refusal('disk-full', "The server's disk is full. Tell whoever runs it, and try again later.");
   }
-  const status = error.statusCode ?? 500;
+  const status = error.statusCode ?? (isBrokenForm(error) ? 400 : 500);
   if (status === 413) return new Refusal('too-large', 'The request is too large.');
   if (status === 415) return new Refusal('unsupported-type', 'This call does not take that content type.');
   if (status < 500) return new Refusal('invalid-request', 'The request could not be read.');
