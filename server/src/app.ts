@@ -20,10 +20,10 @@ export interface AppOptions {
 
 /** Many clients name JSON on every call, also on those that have no body. */
 function allowEmptyJson(app: Api): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body ? parseJson(request, body, done) : done(null),
-  );
+  app.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
+    if (!headers['transfer-encoding'] && !Number(headers['content-length'])) delete headers['content-type'];
+    done();
+  });
 }
 
 export async function buildApp(services: Services, { webFolder, log }: AppOptions = {}): Promise<Api> {

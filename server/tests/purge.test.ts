@@ -90,3 +90,14 @@ test("a starting server removes what a crash left, and no file that its database
     .poll(() => [...files.stored.keys()], { timeout: 20_000 })
     .toEqual(['being-uploaded', 'unlisted']);
 });
+
+test('a deleted file that was never uploaded expires too, once', async () => {
+  const { services, account, purgeAfter } = await start();
+  const { id } = await putRecord(services, account, 'Recording', newRecording({ deleted: true }));
+  const stamps = () => services.db.selectFrom('records').select('stamp').execute();
+  await purgeAfter(30);
+  expect(await getRecord(services, account, 'Recording', id)).toMatchObject({ expired: true });
+  const before = await stamps();
+  await purgeAfter(31);
+  expect(await stamps()).toEqual(before);
+});

@@ -116,6 +116,7 @@ export class AccountWrite {
       parentId: parentIdOf(record),
       stamp: Math.max(this.now, this.totals.lastStamp + 1),
       deletedAt: 'deleted' in record && record.deleted ? (previous?.deletedAt ?? this.now) : null,
+      expiring: Number('expired' in record && record.deleted && !record.expired),
       bodyBytes: Buffer.byteLength(body),
       body,
     };

@@ -2,7 +2,7 @@ import type { Entity } from '@class-notes/shared/records';
 import type { FILE_MAX_BYTES } from '@class-notes/shared/limits';
 import type { Kysely } from 'kysely';
 
-// Times are milliseconds since 1970, and flags are 0 or 1, so that both databases run the same queries.
+// Times are milliseconds since 1970, so that both databases run the same queries.
 
 export type FileKind = keyof typeof FILE_MAX_BYTES;
 
@@ -33,6 +33,8 @@ export interface Tables {
     stamp: number;
     /** When the server learned of the delete, or null for a live record. */
     deletedAt: number | null;
+    /** 1 for a deleted attachment or recording that the purge has yet to reach, else 0. */
+    expiring: number;
     bodyBytes: number;
     /** The whole record as JSON, exactly as a pull gives it. */
     body: string;

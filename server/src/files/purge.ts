@@ -1,56 +1,54 @@
-import { type AccountWrite, entityOfKind, NO_TEXT, writeAccount } from '../db/accountWrite';
+import { type AccountWrite, NO_TEXT, writeAccount } from '../db/accountWrite';
 import type { Db } from '../db/schema';
 import { Refusal } from '../refusal';
 import type { Store } from '../services';
 import { DELETED_FILE_KEPT_MS, loosenFiles, removeLooseFile } from './looseFiles';
 
+const FILE_ENTITIES = ['Attachment', 'Recording'] as const;
+
 type FileKey = { userId: string; recordId: string };
 
-/** Files whose record was deleted long enough ago, or never came. */
+/** Attachments and recordings that were deleted long enough ago, and files whose record never came. */
 function findDueFiles(db: Db, now: number, only?: FileKey): Promise<FileKey[]> {
   const cutoff = now - DELETED_FILE_KEPT_MS;
-  return db
+  const deleted = db
+    .selectFrom('records')
+    .select(['userId', 'id as recordId'])
+    .where((is) => is('expiring', '=', is.lit(1)))
+    .where('deletedAt', '<=', cutoff)
+    .where((is) => is.and({ userId: only?.userId, id: only?.recordId }));
+  const unclaimed = db
     .selectFrom('files')
-    .leftJoin('records', (join) =>
-      join
-        .onRef('records.userId', '=', 'files.userId')
-        .onRef('records.id', '=', 'files.recordId')
-        .on((is) =>
-          is(
-            'records.entity',
-            '=',
-            is
-              .case('files.kind')
-              .when('recording')
-              .then('Recording' as const)
-              .else('Attachment' as const)
-              .end(),
-          ),
+    .select(['userId', 'recordId'])
+    .where('storedAt', '<=', cutoff)
+    .where((is) => is.and({ userId: only?.userId, recordId: only?.recordId }))
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('records')
+            .select('id')
+            .whereRef('records.userId', '=', 'files.userId')
+            .where('entity', 'in', FILE_ENTITIES)
+            .whereRef('records.id', '=', 'files.recordId'),
         ),
-    )
-    .select(['files.userId', 'files.recordId'])
-    .where((is) =>
-      is('records.deletedAt', '<=', cutoff).or(is('records.id', 'is', null).and('storedAt', '<=', cutoff)),
-    )
-    .where((is) => is.and({ 'files.userId': only?.userId, 'files.recordId': only?.recordId }))
-    .execute();
+      ),
+    );
+  return deleted.unionAll(unclaimed).execute();
 }
 
-/** Gives up a file's bytes and text. Its record stays, and says so. */
+/** Gives up a file's bytes and text, if they ever came. Its record stays, and says so. */
 export async function expireFile(write: AccountWrite, recordId: string): Promise<void> {
   const key = { userId: write.userId, recordId };
   await loosenFiles(write.db, write.now, key);
   const file = await write.db
     .deleteFrom('files')
     .where((is) => is.and(key))
-    .returning(['kind', 'sizeBytes'])
-    .executeTakeFirstOrThrow();
-  write.totals.usedBytes -= file.sizeBytes;
-  await write.setFileFields(entityOfKind(file.kind), recordId, {
-    storagePath: null,
-    expired: true,
-    ...(file.kind === 'pdf' && NO_TEXT),
-  });
+    .returning('sizeBytes')
+    .executeTakeFirst();
+  write.totals.usedBytes -= file?.sizeBytes ?? 0;
+  const gone = { storagePath: null, expired: true };
+  await write.setFileFields('Attachment', recordId, { ...gone, ...NO_TEXT });
+  await write.setFileFields('Recording', recordId, gone);
 }
 
 /** Several servers may run it at once. */

@@ -24,10 +24,12 @@ CREATE TABLE attempts ("keyHash" text PRIMARY KEY, count integer NOT NULL, "rese
 
 CREATE TABLE records (
   "userId" text NOT NULL REFERENCES users ON DELETE CASCADE, entity text NOT NULL, id text NOT NULL,
-  "parentId" text, stamp bigint NOT NULL, "deletedAt" bigint, "bodyBytes" integer NOT NULL, body text NOT NULL,
+  "parentId" text, stamp bigint NOT NULL, "deletedAt" bigint, expiring integer NOT NULL,
+  "bodyBytes" integer NOT NULL, body text NOT NULL,
   PRIMARY KEY ("userId", entity, id)
 );
 CREATE UNIQUE INDEX records_by_stamp ON records ("userId", stamp);
+CREATE INDEX expiring_records ON records ("deletedAt") WHERE expiring = 1;
 CREATE INDEX records_by_parent ON records ("userId", entity, "parentId");
 
 CREATE TABLE files (
