@@ -123,6 +123,11 @@ describe('push', () => {
     ]);
   });
 
+  test('stores nothing for a caller that has not heard of a restore', async () => {
+    const reply = await account.post('/sync/push?epoch=earlier', [opOf('Subject', newSubject())]);
+    expect([(await reply.json()).results, await pullAll(account)]).toEqual([[], {}]);
+  });
+
   test('gives the next cursor only to a caller that has missed nothing', async () => {
     const pushAfter = async (since) =>
       (await account.post(`/sync/push?since=${since}`, [opOf('Subject', newSubject())])).json();

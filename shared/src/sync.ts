@@ -9,6 +9,8 @@ import {
   type RecordOf,
 } from './records';
 
+export const PULL_MAX_RECORDS = 500;
+
 const fieldsSchema = z.record(z.string(), z.unknown());
 
 export const pushOpSchema = z.object({
@@ -27,6 +29,7 @@ const pushResultSchema = z.object({
 
 export const pushQuerySchema = z.object({
   since: instantSchema.optional().describe("The caller's pull cursor, to be given `nextSince`."),
+  epoch: z.string().optional().describe('If the server has another, it stores nothing and gives no results.'),
 });
 
 export const pushReplySchema = z.object({
@@ -36,7 +39,17 @@ export const pushReplySchema = z.object({
 });
 
 export const pullQuerySchema = z.object({
-  since: instantSchema.optional().describe('The last `nextSince`. Without it, all records are given.'),
+  since: instantSchema
+    .or(z.literal(''))
+    .optional()
+    .describe('The last `nextSince`. Without it, all records are given.'),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(PULL_MAX_RECORDS)
+    .optional()
+    .describe('The most records to give.'),
   count: z.stringbool().optional().describe('Asks for `remaining`.'),
 });
 
@@ -58,6 +71,7 @@ export const pullReplySchema = z.object({
 });
 
 export type PushOp = z.output<typeof pushOpSchema>;
+export type PushQuery = z.output<typeof pushQuerySchema>;
 export type PushResult = z.output<typeof pushResultSchema>;
 export type PushReply = z.output<typeof pushReplySchema>;
 export type PullQuery = z.output<typeof pullQuerySchema>;

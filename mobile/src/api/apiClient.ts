@@ -13,6 +13,7 @@ import {
   type PullQuery,
   type PullReply,
   type PushOp,
+  type PushQuery,
   type PushReply,
 } from '@class-notes/shared/sync';
 import axios, { type AxiosRequestConfig } from 'axios';
@@ -40,7 +41,7 @@ export interface ApiClient {
   confirmReset(token: string, password: string): Promise<void>;
   deleteAccount(): Promise<void>;
   storageUse(): Promise<StorageUse>;
-  push(ops: PushOp[], since: string | undefined, cancel?: AbortSignal): Promise<PushReply>;
+  push(ops: PushOp[], query: PushQuery, cancel?: AbortSignal): Promise<PushReply>;
   pull(query: PullQuery, cancel?: AbortSignal): Promise<PullReply>;
   /** For the file store, which streams bytes by itself. */
   addressOf(path: string): { url: string; headers: Record<string, string> };
@@ -86,8 +87,8 @@ export function createApiClient({ serverUrl, token, timers = SYSTEM_TIMERS }: Ap
     confirmReset: (token, password) => post(nothingSchema, '/auth/reset/confirm', { token, password }),
     deleteAccount: () => call(nothingSchema, { method: 'DELETE', url: '/account' }),
     storageUse: () => call(storageUseSchema, { url: '/account/storage' }),
-    push: (ops, since, cancel) =>
-      call(pushReplySchema, { method: 'POST', url: '/sync/push', params: { since }, data: ops }, cancel),
+    push: (ops, params, cancel) =>
+      call(pushReplySchema, { method: 'POST', url: '/sync/push', params, data: ops }, cancel),
     pull: (params, cancel) => call(pullReplySchema, { url: '/sync/pull', params }, cancel),
     addressOf: (path) => ({ url: serverUrl + path, headers }),
   };

@@ -57,13 +57,13 @@ export async function findFileRecord(sql: Sql, id: string): Promise<FileRecord |
   return file ?? null;
 }
 
-/** The files whose records the server has acknowledged: due ones first, and of those the smallest. */
+/** The files whose records the server has acknowledged, in the order of their turns. */
 export function listWaitingUploads(sql: Sql, now: number, limit: number): Promise<WaitingUpload[]> {
   return sql.all(
     `SELECT recordId AS id, attempts, nextAttemptAt, ${isDueSql(now)} AS isDue FROM local_files
      WHERE ${UNCONFIRMED_SQL} AND NOT EXISTS (
        SELECT 1 FROM sync_ops WHERE entity IN ('Attachment', 'Recording') AND recordId = local_files.recordId)
-     ORDER BY isDue DESC, nextAttemptAt, ${fileColumnSql('sizeBytes')}, recordId LIMIT ?`,
+     ORDER BY nextAttemptAt, rowid LIMIT ?`,
     [limit],
   );
 }

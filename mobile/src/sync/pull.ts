@@ -3,6 +3,9 @@ import type { SyncContext } from './context';
 import { takeRecord } from './incoming';
 import type { SyncNotice } from './types';
 
+/** Screens wait while a page is stored, and each record takes several trips to the database's thread. */
+const PAGE_RECORDS = 100;
+
 interface PulledPage {
   taken: number;
   hasMore: boolean;
@@ -14,8 +17,8 @@ export async function pullPage(
   { library, api, listener, cancel }: SyncContext,
   isFirstPage: boolean,
 ): Promise<PulledPage | null> {
-  const since = await library.read(readCursor);
-  const reply = await api.pull({ since, count: isFirstPage || undefined }, cancel);
+  const { since } = await library.read(readCursor);
+  const reply = await api.pull({ since, limit: PAGE_RECORDS, count: isFirstPage || undefined }, cancel);
   const notices: SyncNotice[] = [];
   const isStored = await library.write(async (tx) => {
     if (!(await continuesHistory(tx, reply.epoch))) return false;

@@ -14,7 +14,7 @@ import type { SyncContext } from './context';
 import { takeRecord } from './incoming';
 import type { SyncNotice } from './types';
 
-const BATCH_MAX_OPS = 200;
+const BATCH_MAX_OPS = 100;
 /** Each note can come back a megabyte long, however short it went. */
 const BATCH_MAX_NOTES = 25;
 const BATCH_FULL_CHARS = MEGABYTE;

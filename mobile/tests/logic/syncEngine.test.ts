@@ -58,7 +58,7 @@ describe('when sync runs', () => {
   });
 
   test('a long pull reports its progress, and sends an edit between its pages', async () => {
-    await push(account, ...Array.from({ length: 1200 }, () => opOf('Meeting', newMeeting())));
+    await push(account, ...Array.from({ length: 240 }, () => opOf('Meeting', newMeeting())));
     const [pull, pushes] = [device.api.pull, vi.spyOn(device.api, 'push')];
     const pulls = vi.spyOn(device.api, 'pull').mockImplementationOnce(async (...call) => {
       await device.type(meeting.id, paragraph('meanwhile'));
@@ -66,7 +66,7 @@ describe('when sync runs', () => {
     });
     await goOnline();
     const progress = device.heard.statuses.slice(-3).map(({ catchingUp }) => catchingUp);
-    expect(progress).toEqual([{ done: 500, total: 1200 }, { done: 1000, total: 1200 }, null]);
+    expect(progress).toEqual([{ done: 100, total: 240 }, { done: 200, total: 240 }, null]);
     expect(pushes.mock.invocationCallOrder[0]).toBeLessThan(pulls.mock.invocationCallOrder[1]);
   });
 

@@ -1,13 +1,13 @@
-import type { PullQuery } from '@class-notes/shared/sync';
+import { PULL_MAX_RECORDS, type PullQuery } from '@class-notes/shared/sync';
 import { readEpoch } from '../db/epoch';
 import type { Db } from '../db/schema';
 
-const PAGE_MAX_RECORDS = 500;
 /** A device indexes a page in one transaction, so a small one keeps its screens answering. */
 const PAGE_MAX_BYTES = 512 * 1024;
 
 /** One page of changes, as JSON. Records are stored as JSON, so none is parsed on the way out. */
-export async function pullPage(db: Db, userId: string, { since, count }: PullQuery): Promise<string> {
+export async function pullPage(db: Db, userId: string, query: PullQuery): Promise<string> {
+  const { since, count, limit = PULL_MAX_RECORDS } = query;
   const epoch = await readEpoch(db);
   const records = db.selectFrom('records').where('userId', '=', userId);
   const after = (stamp: number): typeof records => records.where('stamp', '>', stamp);
@@ -15,11 +15,11 @@ export async function pullPage(db: Db, userId: string, { since, count }: PullQue
   const sizes = await after(firstStamp)
     .select(['stamp', 'bodyBytes'])
     .orderBy('stamp')
-    .limit(PAGE_MAX_RECORDS + 1)
+    .limit(limit + 1)
     .execute();
 
   let [lastStamp, pageBytes, taken] = [firstStamp, 0, 0];
-  for (const { stamp, bodyBytes } of sizes.slice(0, PAGE_MAX_RECORDS)) {
+  for (const { stamp, bodyBytes } of sizes.slice(0, limit)) {
     pageBytes += bodyBytes;
     if (taken > 0 && pageBytes > PAGE_MAX_BYTES) break;
     lastStamp = stamp;

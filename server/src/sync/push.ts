@@ -1,6 +1,6 @@
 import { MEGABYTE } from '@class-notes/shared/limits';
 import type { Entity, RecordOf } from '@class-notes/shared/records';
-import type { PushReply, PushResult } from '@class-notes/shared/sync';
+import type { PushQuery, PushReply, PushResult } from '@class-notes/shared/sync';
 import { writeAccount } from '../db/accountWrite';
 import { readEpoch } from '../db/epoch';
 import { Refusal } from '../refusal';
@@ -34,12 +34,16 @@ export async function pushOps(
   services: Services,
   userId: string,
   ops: unknown[],
-  since: string | undefined,
+  query: PushQuery,
 ): Promise<PushReply> {
   return writeAccount(services, userId, async (account) => {
+    const epoch = await readEpoch(account.db);
+    // Edits made on records that a restore took away would be judged against older ones.
+    if (query.epoch && query.epoch !== epoch) return { epoch, results: [] };
+
     const batch = new Batch(account);
     const settlement = new Settlement(batch);
-    const wasUpToDate = since !== undefined && Date.parse(since) === account.totals.lastStamp;
+    const wasUpToDate = query.since !== undefined && Date.parse(query.since) === account.totals.lastStamp;
     let replyBytes = 0;
 
     function requireRoom(stored: RecordOf<Entity> | undefined, next: RecordOf<Entity>): void {
@@ -86,6 +90,6 @@ export async function pushOps(
     }
     const isUpToDate = wasUpToDate && untold.size === 0;
     const nextSince = isUpToDate ? new Date(account.totals.lastStamp).toISOString() : undefined;
-    return { epoch: await readEpoch(account.db), results, nextSince };
+    return { epoch, results, nextSince };
   });
 }

@@ -22,6 +22,7 @@ const opsSchema = z
 export function addSyncRoutes(api: Api, services: Services): void {
   void api.register((scope: Api, _options, done) => {
     // By default a `__proto__` key in one op would fail the whole push.
+    scope.removeContentTypeParser('application/json');
     scope.addContentTypeParser(
       'application/json',
       { parseAs: 'string' },
@@ -38,7 +39,7 @@ export function addSyncRoutes(api: Api, services: Services): void {
           response: { 200: pushReplySchema },
         },
       },
-      ({ userId, body, query }) => pushOps(services, userId, body, query.since),
+      ({ userId, body, query }) => pushOps(services, userId, body, query),
     );
     done();
   });

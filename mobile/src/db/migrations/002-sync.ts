@@ -20,7 +20,7 @@ CREATE TABLE local_files (
   recordId TEXT PRIMARY KEY, uploadState TEXT NOT NULL,
   attempts INTEGER NOT NULL DEFAULT 0, lastError TEXT, nextAttemptAt INTEGER NOT NULL DEFAULT 0
 );
-CREATE INDEX files_to_upload ON local_files (recordId) WHERE uploadState != 'uploaded';
+CREATE INDEX files_to_upload ON local_files (nextAttemptAt) WHERE uploadState != 'uploaded';
 
 CREATE VIEW file_records AS
   SELECT 'Attachment' AS entity, id, meetingId, kind, fileName AS name, sizeBytes, storagePath, expired, deleted

@@ -45,7 +45,7 @@ export class SimulatedDevice {
     const client = () =>
       createApiClient({ serverUrl: this.world.pickServerUrl(this.random), token, timers: this.time });
     const api = this.world.tamper({
-      push: (ops, since) => this.overNetwork(() => client().push(ops, since), this.meanwhile),
+      push: (ops, query) => this.overNetwork(() => client().push(ops, query), this.meanwhile),
       pull: (query) => this.overNetwork(() => client().pull(query), this.meanwhile),
       addressOf: (path) => client().addressOf(path),
     });
