@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import type { MenuAction, Question, TextQuestion } from '../hooks/useFeedback';
 import { describeRule } from '../i18n/describeError';
 import { RADIUS, SPACE } from '../theme/tokens';
@@ -22,6 +22,13 @@ export function QuestionBody({ question, onAnswer }: QuestionBodyProps): ReactEl
   const input = 'schema' in question ? question : null;
   const [text, setText] = useState(input?.initialValue ?? '');
   const [brokenRule, setBrokenRule] = useState<string>();
+  const field = useRef<TextInput>(null);
+
+  // With `autoFocus`, the modal would not learn which control to give the focus back to.
+  useEffect(() => {
+    const timer = setTimeout(() => field.current?.focus());
+    return () => clearTimeout(timer);
+  }, []);
 
   function submit(): void {
     const parsed = input?.schema.safeParse(text);
@@ -35,7 +42,7 @@ export function QuestionBody({ question, onAnswer }: QuestionBodyProps): ReactEl
       {input && (
         <TextField
           testID="dialog-input"
-          autoFocus
+          ref={field}
           selectTextOnFocus
           autoCorrect={false}
           label={input.label}

@@ -23,7 +23,10 @@ export function FeedbackHost({ children }: { children: ReactNode }): ReactElemen
   const feedback = useMemo((): Feedback => {
     function toast(next: Toast): void {
       const shown = { ...next, key: ++lastKey.current };
-      setToasts((all) => [...all.filter((other) => other.action || other.message !== next.message), shown]);
+      // Only the last action can be undone, or ticking a list would bury it under toasts.
+      const isOutdated = (other: Toast): boolean =>
+        other.message === next.message || Boolean(other.action && next.action && !other.isError);
+      setToasts((all) => [...all.filter((other) => !isOutdated(other)), shown]);
     }
 
     async function attempt(action: () => unknown): Promise<void> {

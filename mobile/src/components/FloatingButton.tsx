@@ -15,7 +15,7 @@ export const FLOATING_CLEARANCE_PX = 128;
 interface FloatingButtonProps {
   label: string;
   onPress: () => void;
-  /** A tab bar already keeps clear of the home bar. */
+  /** On narrow screens the tab bar below it already keeps clear of the home bar. */
   aboveTabs?: boolean;
   testID?: string;
 }
@@ -25,7 +25,7 @@ export function FloatingButton({ label, aboveTabs, ...props }: FloatingButtonPro
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const bottom = MARGIN_PX + (aboveTabs ? 0 : insets.bottom);
+  const bottom = MARGIN_PX + (aboveTabs && !isWide ? 0 : insets.bottom);
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, { bottom }]}>
       <Plus aria-hidden size={24} color={palette.onAccent} />

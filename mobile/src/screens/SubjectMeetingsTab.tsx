@@ -20,12 +20,10 @@ import { useFeedback } from '../hooks/useFeedback';
 import { useMeetingDeletion } from '../hooks/useMeetingDeletion';
 import { useMeetings } from '../hooks/useRecords';
 import { formatMeetingTime } from '../i18n/format';
-import { useIsWide } from '../theme/useIsWide';
 
 export function SubjectMeetingsTab({ subjectId }: { subjectId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isWide = useIsWide();
   const addMeeting = {
     testID: 'add-meeting',
     label: t('meetings.add'),
@@ -41,7 +39,7 @@ export function SubjectMeetingsTab({ subjectId }: { subjectId: string }): ReactE
         ) : (
           <>
             <CardGrid items={meetings} renderCard={(meeting) => <MeetingCard meeting={meeting} />} />
-            <FloatingButton aboveTabs={!isWide} {...addMeeting} />
+            <FloatingButton aboveTabs {...addMeeting} />
           </>
         )
       }
