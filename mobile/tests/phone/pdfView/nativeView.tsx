@@ -5,13 +5,13 @@ import { Platform, View } from 'react-native';
 const PASSWORD_ERROR = 4;
 let starting;
 
-function startPdfium() {
-  const wasmPath = require.resolve('@embedpdf/pdfium/pdfium.wasm');
-  const { init } = jest.requireActual(wasmPath.replace(/pdfium\.wasm$/, 'index.cjs'));
-  return init({ wasmBinary: readFileSync(wasmPath) }).then((engine) => {
-    engine.PDFiumExt_Init();
-    return engine;
-  });
+async function startPdfium() {
+  // Loaded by Node itself: Jest would resolve the package for React Native.
+  const nodeRequire = process.getBuiltinModule('module').createRequire(__filename);
+  const wasmBinary = readFileSync(nodeRequire.resolve('@embedpdf/pdfium/pdfium.wasm'));
+  const engine = await nodeRequire('@embedpdf/pdfium').init({ wasmBinary });
+  engine.PDFiumExt_Init();
+  return engine;
 }
 
 async function countPages(path, password) {
