@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { useInputStyles } from '../components/Field';
+import { HighlightedText } from '../components/HighlightedText';
 import { IconButton } from '../components/IconButton';
 import type { FindRequest, PdfFind } from '../hooks/usePdfFind';
 import { QUERY_MAX_CHARS } from '../search/query';
-import { snippetAround } from '../search/snippet';
 import { READING_MAX_PX, RADIUS, SPACE } from '../theme/tokens';
 import { themedStyles, usePalette } from '../theme/usePalette';
-import { rangeOf, type PdfMatch } from './find';
+import { lineOf, type PdfMatch } from './find';
 
 interface FindBarProps {
   inputRef: Ref<TextInput>;
@@ -103,9 +103,7 @@ export function FindBar({
           <AppText variant="section" tone="secondary">
             {t('pdfFind.onPage', { page: quoted.onPage.page })}
           </AppText>
-          <AppText variant="small" numberOfLines={2}>
-            {snippetAround(quoted.onPage.text, rangeOf(quoted), [rangeOf(quoted)]).map(({ text }) => text)}
-          </AppText>
+          <HighlightedText variant="small" numberOfLines={2} runs={lineOf(quoted)} />
         </View>
       )}
     </View>

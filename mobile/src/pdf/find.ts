@@ -1,6 +1,7 @@
-import { findBestMatch, findMatches, type TextRange } from '../search/matches';
+import { findBestMatch, findMatches } from '../search/matches';
 import type { PageMatches } from '../search/pdfPages';
 import { parseQuery, type SearchQuery } from '../search/query';
+import { snippetAround, type Snippet } from '../search/snippet';
 
 export interface PdfMatch {
   onPage: PageMatches;
@@ -69,4 +70,8 @@ export function searchByReading(pageCount: number, readPage: (page: number) => P
     }));
 }
 
-export const rangeOf = ({ onPage, indexOnPage }: PdfMatch): TextRange => onPage.matches[indexOnPage]!;
+/** The text around a match, with that match marked. */
+export function lineOf({ onPage, indexOnPage }: PdfMatch): Snippet {
+  const range = onPage.matches[indexOnPage]!;
+  return snippetAround(onPage.text, range, [range]);
+}

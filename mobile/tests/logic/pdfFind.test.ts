@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { asSearchText, findInLayerText } from '../../src/pdf/browser/layerMatches';
-import { findTyped, rangeOf, searchByReading, startingMatch } from '../../src/pdf/find';
+import { findTyped, lineOf, searchByReading, startingMatch } from '../../src/pdf/find';
 import { pageLinkHtml, quoteOf } from '../../src/pdf/pageLink';
 import { parseQuery } from '../../src/search/query';
 
@@ -13,16 +13,13 @@ const PAGES = [
 const search = searchByReading(PAGES.length, async (page) => PAGES[page - 1]);
 
 const places = (found) =>
-  found.matches.map((match) => {
-    const { start, end } = rangeOf(match);
-    return `${match.onPage.page}: ${match.onPage.text.slice(start, end)}`;
-  });
+  found.matches.map((match) => `${match.onPage.page}: ${lineOf(match).find((run) => run.isMatch).text}`);
 
 describe('finding', () => {
   test('takes several words as a phrase', async () => {
     expect(places(await findTyped('Cell wall', search))).toEqual([
       '1: cell wall',
-      '4: cell\nwall',
+      '4: cell wall',
       '4: cell wall',
     ]);
   });

@@ -14,7 +14,8 @@ const server = createServer(({ url }, reply) => {
   if (url === '/cut') reply.write(BODY.subarray(0, 1000), () => reply.destroy());
   else reply.end(BODY);
 });
-const filesIn = (folder) => readdirSync(folder, { recursive: true, withFileTypes: true }).filter((e) => e.isFile());
+const filesIn = (folder) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true }).filter((e) => e.isFile());
 let store;
 
 function download(path, onProgress = () => undefined) {

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { Linking } from 'react-native';
 import { makeDamagedPdf, makePdf, numberedPages } from '../../../server/tests/support/makePdf';
 import { disk } from './fileSystem/disk';
-import { expectInNote, findInNote, inNote, openCardMenu, tapInNote } from './harness/note';
+import { expectInNote, findInNote, inNote, openCardMenu, tapInNote, typeInNote } from './harness/note';
 import { fill, launchApp, launchSignedUp, setOnline, startMeeting, tap, tapText } from './harness/phone';
 import { documentPicker } from './natives/expo-document-picker';
 import { sharedFiles } from './natives/expo-sharing';
@@ -13,7 +13,8 @@ import { pdfView } from './pdfView/nativeView';
 
 const LECTURE = numberedPages(150, { 137: 'Each telomere shortens', 140: 'Telomerase rebuilds a telomere' });
 
-const expectText = (testID, text) => waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
+const expectText = (testID, text) =>
+  waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(text));
 
 async function expectPage(page, pageCount = 150) {
   await expectText('pdf-page-counter', `${page} / ${pageCount}`);
@@ -40,6 +41,38 @@ async function nextShared() {
 beforeEach(async () => {
   await launchSignedUp();
   await startMeeting();
+});
+
+test('the core job: write, import, search, open at the page, find, share', async () => {
+  const bytes = await makePdf(LECTURE);
+  await typeInNote('Ageing and chromosomes');
+  await importPdfs({ name: 'Genetics.pdf', bytes });
+  await expectInNote('pdf-card-state', 'Searchable');
+  await expectInNote('pdf-card', '150 pages');
+  await tapInNote('pdf-card');
+  await goToPage(17);
+  await expectPage(17);
+  await tap('back');
+  await tap('back');
+
+  await tap('open-search');
+  await fill('search-field', 'TELOMERE');
+  const [firstPage] = await screen.findAllByTestId('search-page');
+  expect(firstPage).toHaveTextContent(/137/);
+  fireEvent.press(firstPage);
+  await expectPage(137);
+  await expectText('pdf-find-count', '1 of 2');
+  await expectText('pdf-find-line', /Each telomere shortens/);
+  await tap('pdf-find-next');
+  await expectPage(140);
+  await expectText('pdf-find-line', /Telomerase rebuilds a telomere/);
+
+  await tap('pdf-share');
+  const shared = await nextShared();
+  expect(shared).toMatchObject({ name: 'Genetics.pdf', mimeType: 'application/pdf' });
+  expect(shared.read().equals(bytes)).toBe(true);
+  await tap('back');
+  expect(await screen.findByTestId('search-field')).toHaveDisplayValue('TELOMERE');
 });
 
 test('a PDF imported offline survives an update, keeps its page, and uploads', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream, openSync } from 'node:fs';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
@@ -80,7 +80,7 @@ async function downloadFileAsync(url, destination, options, uuid) {
     events.emit('downloadProgress', { uuid, data: { bytesWritten, totalBytes } });
   };
   // Like Android, this leaves part of a file behind when it fails.
-  await pipeline(counted(reply, report), createWriteStream(destination.path));
+  await pipeline(counted(reply, report), createWriteStream('', { fd: openSync(destination.path, 'w') }));
   return destination.uri;
 }
 
