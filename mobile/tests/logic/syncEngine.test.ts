@@ -3,6 +3,8 @@ import { newMeeting } from '../../../server/tests/support/testRecords';
 import { opOf, pullAll, push } from '../../../server/tests/support/syncCalls';
 import { startTestServer } from '../../../server/tests/support/testServer';
 import { ApiError } from '../../src/api/apiError';
+import { deleteMeeting } from '../../src/db/deletion';
+import { setAttachmentDeleted } from '../../src/db/notes';
 import { listSubjects } from '../../src/db/subjects';
 import { countUnsyncedWork, isMeetingConfirmed, listSyncFailures } from '../../src/db/syncState';
 import { openTestDevice, paragraph } from '../support/testDevice';
@@ -189,6 +191,22 @@ describe('accounts', () => {
     await (await server.signIn(account.user.email)).call('DELETE', '/account');
     await goOnline();
     expect(device.heard.signOuts).toEqual(['account-deleted']);
+  });
+
+  test('a delete made before hearing of a restore is not undone by what the backup held', async () => {
+    const photo = await device.attach(meeting.id);
+    await device.sync();
+    const backup = await server.snapshot();
+    await setAttachmentDeleted(device.library, photo.id, true);
+    await device.sync();
+    await deleteMeeting(device.library, meeting.id);
+    await server.restoreFrom(backup);
+
+    device = await openTestDevice(server, await server.signIn(account.user.email), {
+      library: device.library,
+    });
+    await device.sync();
+    expect(await read(listSubjects)).toMatchObject([{ meetingCount: 0 }]);
   });
 
   test('after a restore to before the sign-up, everything goes to the account that is made again', async () => {

@@ -4,6 +4,7 @@ import { deleteMeeting, deleteSubject } from '../../../src/db/deletion';
 import { editMeeting } from '../../../src/db/meetings';
 import { findNote, openNoteDraft } from '../../../src/db/notes';
 import { createRecordingDraft, finishRecordingDraft, storePart } from '../../../src/db/recordingDrafts';
+import { findLive } from '../../../src/db/records';
 import { Refusal } from '../../../src/db/refusal';
 import { selectRecords } from '../../../src/db/tables';
 import { createTodo } from '../../../src/db/todos';
@@ -36,10 +37,13 @@ async function openEditor(device) {
   device.editor = draft ? { draft, shown: draft.loaded } : null;
 }
 
-export async function reloadEditor({ editor }) {
+export async function reloadEditor(device) {
+  const { editor } = device;
   if (!editor) return;
   editor.shown = await editor.draft.peek();
   editor.draft.adopt(editor.shown);
+  const meeting = await device.library.read((sql) => findLive(sql, 'Meeting', editor.shown.place.meetingId));
+  if (!meeting) device.editor = null;
 }
 
 /** Changes the blocks in the open editor and saves. False if nothing was saved. */

@@ -49,7 +49,7 @@ export async function findFaults(devices, newcomer, ledger, isSequential: boolea
   for (const id of ledger.todos) if (!live.has(id)) faults.push(`lost to-do: ${id}`);
   for (const { contentHtml, meetingId } of notes) {
     for (const id of attachmentIdsIn(contentHtml))
-      if (!live.has(id)) faults.push(`dead card: ${id} in ${meetingId}`);
+      if (live.get(id)?.meetingId !== meetingId) faults.push(`dead card: ${id} in ${meetingId}`);
   }
 
   for (const [id, bytes] of ledger.files) {
