@@ -41,7 +41,11 @@ export function addFileRoutes(api: Api, services: Services): void {
   api.get(
     '/files/:path',
     {
-      schema: { summary: "A file's bytes, with Range", params: z.object({ path: z.string() }) },
+      schema: {
+        summary: "A file's bytes, with Range",
+        produces: ['application/pdf', 'application/octet-stream'],
+        params: z.object({ path: z.string() }),
+      },
       compress: false,
     },
     async ({ userId, params, headers }, reply) => {
