@@ -74,7 +74,11 @@ function Meter({ phase }: Pick<ActiveRecording, 'phase'>): ReactElement {
         <AppText testID="recorder-phase" aria-live="polite" variant="caption" tone="secondary">
           {t(`recorder.${phase}`)}
         </AppText>
-        {phase === 'recording' && <ProgressBar fraction={level} label={t('recorder.level')} />}
+        {phase === 'recording' && (
+          <View style={styles.level}>
+            <ProgressBar fraction={level} label={t('recorder.level')} />
+          </View>
+        )}
       </View>
     </>
   );
@@ -83,7 +87,6 @@ function Meter({ phase }: Pick<ActiveRecording, 'phase'>): ReactElement {
 const useStyles = themedStyles((palette) => ({
   bar: {
     backgroundColor: palette.card,
-    borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: palette.border,
   },
@@ -101,5 +104,6 @@ const useStyles = themedStyles((palette) => ({
   dot: { width: DOT_PX, height: DOT_PX, borderRadius: RADIUS.pill, backgroundColor: palette.muted },
   liveDot: { backgroundColor: palette.error },
   time: { fontVariant: ['tabular-nums'] },
+  level: { maxWidth: 200 },
   status: { flex: 1, gap: SPACE.xs, paddingHorizontal: SPACE.xs },
 }));

@@ -55,7 +55,7 @@ function Viewfinder({
         onPlaying={() => setReady(true)}
       />
       <Button
-        testID="take-photo"
+        testID="camera-shutter"
         icon={Camera}
         label={t('photos.take')}
         busy={!isReady}
