@@ -1,11 +1,6 @@
 import { expect } from '@playwright/test';
 import type { AppPage } from './AppPage';
-
-interface ChosenFile {
-  name: string;
-  mimeType: string;
-  buffer: Buffer;
-}
+import { MeetingPage, type PickedFile } from './MeetingPage';
 
 const secondsOf = (time: string) => time.split(':').reduce((sum, part) => 60 * sum + Number(part), 0);
 
@@ -27,13 +22,15 @@ function exifSegment(orientation: number, place: string) {
 
 /** Photos, the recorder and the recordings sheet of an open meeting. */
 export class MediaPage {
+  readonly meeting;
   readonly photos;
   readonly clocks;
   readonly recordings;
 
   constructor(readonly app: AppPage) {
-    this.photos = app.byId('note-photo').locator('img');
-    this.clocks = app.byId('block-clock');
+    this.meeting = new MeetingPage(app);
+    this.photos = this.meeting.photos.locator('img');
+    this.clocks = this.meeting.clocks;
     this.recordings = app.byId('recording');
   }
 
@@ -56,10 +53,8 @@ export class MediaPage {
     return { name: 'whiteboard.jpg', mimeType: 'image/jpeg', buffer };
   }
 
-  async choosePhotos(...files: ChosenFile[]) {
-    const chooser = this.app.page.waitForEvent('filechooser');
-    await this.app.byId('pick-photos').click();
-    await (await chooser).setFiles(files);
+  choosePhotos(...files: PickedFile[]) {
+    return this.meeting.pick('pick-photos', files);
   }
 
   /** Waits until the note's one photo is drawn at this size. */
@@ -88,9 +83,8 @@ export class MediaPage {
     await expect(this.app.byId('recorder-bar')).toBeHidden();
   }
 
-  async typeParagraph(text: string) {
-    await this.app.byId('note-editor').focus();
-    await this.app.page.keyboard.type(`${text}\n`);
+  typeParagraph(text: string) {
+    return this.meeting.type(`${text}\n`);
   }
 
   openRecordings() {

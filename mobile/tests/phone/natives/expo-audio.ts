@@ -89,6 +89,11 @@ export const microphone = {
     for (const recorder of recordersIn('recording'))
       Object.assign(recorder, { state: 'paused', durationMillis: 0 });
   },
+  /** The app's process is killed: its recorders never finish their files, and never answer. */
+  crash() {
+    for (const recorder of recorders) recorder.stop = () => new Promise(() => undefined);
+    recorders.clear();
+  },
   /** The library then resumes every paused recorder, whoever paused it. */
   giveBack() {
     for (const recorder of recordersIn('paused')) recorder.record();
