@@ -14,7 +14,8 @@ const MICROPHONE = { channelCount: 1, echoCancellation: false, noiseSuppression:
 
 function openMeter(stream: MediaStream): { loudnessDb(): number; close(): Promise<void> } {
   const context = new AudioContext();
-  const analyser = context.createAnalyser();
+  // A window longer than the time between two readings, so that no short sound falls between them.
+  const analyser = new AnalyserNode(context, { fftSize: 8192 });
   const samples = new Float32Array(analyser.fftSize);
   context.createMediaStreamSource(stream).connect(analyser);
   return {
