@@ -3,7 +3,7 @@ import { readEpoch } from '../db/epoch';
 import type { Db } from '../db/schema';
 
 /** A device indexes a page in one transaction, so a small one keeps its screens answering. */
-const PAGE_MAX_BYTES = 512 * 1024;
+const PAGE_MAX_BYTES = 256 * 1024;
 
 /** One page of changes, as JSON. Records are stored as JSON, so none is parsed on the way out. */
 export async function pullPage(db: Db, userId: string, query: PullQuery): Promise<string> {
