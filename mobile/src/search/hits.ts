@@ -1,7 +1,7 @@
-import { firstRow, type Sql } from '../db/sql';
+import type { Sql } from '../db/sql';
 import { NEAR_CHARS } from './matches';
 import type { SearchQuery, Term } from './query';
-import { rowIdOf, SLOTS_PER_SOURCE } from './textRows';
+import { rowIdOf, selectJson, SLOTS_PER_SOURCE } from './textRows';
 
 /** A set of the query's terms, one bit each. */
 export type TermSet = number;
@@ -19,8 +19,11 @@ const quote = (folded: string): string => `"${folded.replaceAll('"', '""')}"`;
 export const anySpellingOf = (...terms: Term[]): string =>
   terms.flatMap(({ spellings }) => spellings.map(quote)).join(' OR ');
 
-const allTermsClose = ({ terms }: SearchQuery): string =>
-  `NEAR(${terms.map(({ atWordStart }) => quote(atWordStart)).join(' ')}, ${NEAR_CHARS})`;
+/** Each letter costs a pass through the index, and on a row that has every term, their starts tell enough. */
+const WORD_START = /^.{0,5}/u;
+
+const termStartsClose = ({ terms }: SearchQuery): string =>
+  `NEAR(${terms.map(({ atWordStart }) => quote(WORD_START.exec(atWordStart)![0])).join(' ')}, ${NEAR_CHARS})`;
 
 /** Inside another word, a term this long is part of a compound, and no accident like "rna" in "internal". */
 const TELLING_TERM_CHARS = 7;
@@ -30,27 +33,25 @@ function isCloseWhereverFound({ terms }: SearchQuery): boolean {
   return terms.length === 1 && (spellings[0] === atWordStart || spellings[0]!.length >= TELLING_TERM_CHARS);
 }
 
-/** The ids of the rows that an FTS5 expression matches, ascending. One JSON value crosses a bridge fastest. */
-export async function findRowIds(sql: Sql, expression: string, source?: number): Promise<number[]> {
+/** The ids of the rows that an FTS5 expression matches, ascending. */
+export function findRowIds(sql: Sql, expression: string, source?: number): Promise<number[]> {
   const range =
     source === undefined ? '' : `AND rowid >= ${rowIdOf(source, 0)} AND rowid < ${rowIdOf(source + 1, 0)}`;
-  const row = await firstRow<{ ids: string }>(
-    sql,
-    `SELECT json_group_array(rowid) AS ids FROM search_index WHERE search_index MATCH ? ${range}`,
-    [expression],
-  );
-  return JSON.parse(row!.ids) as number[];
+  const statement = `SELECT json_group_array(rowid) AS json FROM search_index WHERE search_index MATCH ? ${range}`;
+  return selectJson(sql, statement, [expression]);
 }
 
-/** Walks the ascending lists side by side. */
+/** Walks the ascending lists side by side, up to an Infinity that it puts at their ends. */
 function mergeBySource(rowsOfTerms: number[][], closeRows: number[]): Map<number, Hit[]> {
+  for (const rows of [...rowsOfTerms, closeRows]) rows.push(Infinity);
   const hitsBySource = new Map<number, Hit[]>();
   const cursors = rowsOfTerms.map(() => 0);
+  const allTerms = 2 ** cursors.length - 1;
   let [closeCursor, source, hits] = [0, -1, [] as Hit[]];
   for (;;) {
     let rowId = Infinity;
     for (let term = 0; term < cursors.length; term++) {
-      rowId = Math.min(rowId, rowsOfTerms[term]![cursors[term]!] ?? Infinity);
+      rowId = Math.min(rowId, rowsOfTerms[term]![cursors[term]!]!);
     }
     if (rowId === Infinity) return hitsBySource;
 
@@ -60,8 +61,8 @@ function mergeBySource(rowsOfTerms: number[][], closeRows: number[]): Map<number
       terms |= 1 << term;
       cursors[term]!++;
     }
-    const isClose = closeRows[closeCursor] === rowId;
-    if (isClose) closeCursor++;
+    while (closeRows[closeCursor]! < rowId) closeCursor++;
+    const isClose = terms === allTerms && closeRows[closeCursor] === rowId;
     if (rowId >= rowIdOf(source + 1, 0)) {
       [source, hits] = [Math.floor(rowId / SLOTS_PER_SOURCE), []];
       hitsBySource.set(source, hits);
@@ -80,6 +81,6 @@ export async function findHits(sql: Sql, query: SearchQuery, optional: TermSet):
   }
   const closeRows = isCloseWhereverFound(query)
     ? rowsOfTerms[0]!
-    : await findRowIds(sql, allTermsClose(query));
+    : await findRowIds(sql, termStartsClose(query));
   return mergeBySource(rowsOfTerms, closeRows);
 }

@@ -1,18 +1,12 @@
 import type { Library, Topic } from '../db/library';
 import type { Sql } from '../db/sql';
 import { parseQuery } from './query';
-import {
-  RESULTS_PER_SCREEN,
-  startSearch,
-  type Search,
-  type SearchOutcome,
-  type SearchWindow,
-} from './results';
+import { startSearch, type Search, type SearchOutcome, type SearchWindow } from './results';
 
 const SEARCHED_TOPICS: Topic[] = ['Subject', 'Meeting', 'Note', 'Attachment', 'TodoItem'];
 /** A first sync writes without pause, and results should not move at that rate. */
 const REFRESH_DELAY_MS = 250;
-const MORE_RESULTS = 2 * RESULTS_PER_SCREEN;
+const MORE_RESULTS = 10;
 const MORE_PAGES = 20;
 
 export interface SearchAnswer {

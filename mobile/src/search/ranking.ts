@@ -18,14 +18,14 @@ const FIT = {
 /** A PDF weighs the logarithm of its count of pages, so that a textbook does not outweigh a title. */
 const WEIGHT = { Meeting: 12, TodoItem: 12, Note: 4, fileName: 6 };
 
-interface Place extends Hit {
-  fit: number;
-}
-
-/** A title, a note or a PDF, with its matching slots best first. */
+/** A title, a note or a PDF, and how well its best places fit. */
 export interface RankedSource {
   source: Source;
-  slots: number[];
+  hits: Hit[];
+  /** The terms that a place must hold itself. */
+  needed: TermSet;
+  /** The fit of a place that holds those terms, but not close together. */
+  fitWhenHeld: number;
   fit: number;
   weight: number;
 }
@@ -62,45 +62,46 @@ function neededBeneath(heading: string, needed: TermSet, query: SearchQuery): Te
   return rest || needed;
 }
 
-function placesIn(source: Source, hits: Hit[], neededInResult: TermSet, query: SearchQuery): Place[] {
-  const hasNameHit = source.fileName !== null && hits[0]!.slot === TITLE_SLOT;
-  const needed = hasNameHit ? neededBeneath(source.fileName!, neededInResult, query) : neededInResult;
-  const whenHeld = needed === allTermsOf(query) ? FIT.loose : FIT.underHeadings;
+const fitOf = ({ terms, isClose }: Hit, { needed, fitWhenHeld }: RankedSource): number =>
+  isClose ? FIT.close : holds(terms, needed) ? fitWhenHeld : FIT.partial;
+
+function rankSource(source: Source, hits: Hit[], neededInResult: TermSet, query: SearchQuery): RankedSource {
+  const nameHit = source.fileName !== null && hits[0]!.slot === TITLE_SLOT ? hits[0] : undefined;
+  const needed = nameHit ? neededBeneath(source.fileName!, neededInResult, query) : neededInResult;
+  const fitWhenHeld = needed === allTermsOf(query) ? FIT.loose : FIT.underHeadings;
+  const ranked = { source, hits, needed, fitWhenHeld, fit: FIT.partial, weight: 0 };
   // A note is one place, however many passages it is indexed in.
-  const elsewhereInNote = source.entity === 'Note' ? unionOf(hits) : 0;
-  return hits.map(({ slot, terms, isClose }) => {
-    const fit = isClose ? FIT.close : holds(terms | elsewhereInNote, needed) ? whenHeld : FIT.partial;
-    return { slot, terms, isClose, fit };
-  });
-}
+  if (source.entity === 'Note' && holds(unionOf(hits), needed)) ranked.fit = fitWhenHeld;
 
-/** How few of these places share each place's terms. It puts a rare word's page before the pages with "the". */
-function rarityAmong(places: Place[]): (place: Place) => number {
-  const counts = new Map<TermSet, number>();
-  for (const { terms } of places) counts.set(terms, (counts.get(terms) ?? 0) + 1);
-  return ({ terms }) => 1 / counts.get(terms)!;
-}
-
-function rankSource(source: Source, places: Place[]): RankedSource {
-  const rarityOf = rarityAmong(places.filter(({ fit }) => fit === FIT.partial));
-  places.sort(
-    (a, b) =>
-      b.fit - a.fit ||
-      (a.fit === FIT.partial ? rarityOf(b) - rarityOf(a) : countOf(b.terms) - countOf(a.terms)),
-  );
-  const { fit } = places[0]!;
-  const best = places.filter((place) => place.fit === fit);
-  const nameCount = Number(best.some(({ slot }) => slot === TITLE_SLOT));
+  let bestCount = 0;
+  for (const hit of hits) {
+    const fit = fitOf(hit, ranked);
+    if (fit > ranked.fit) [ranked.fit, bestCount] = [fit, 0];
+    if (fit === ranked.fit) bestCount++;
+  }
+  const nameCount = Number(nameHit !== undefined && fitOf(nameHit, ranked) === ranked.fit);
   const weight =
     source.entity === 'Attachment'
-      ? nameCount * WEIGHT.fileName + Math.log2(1 + best.length - nameCount)
+      ? nameCount * WEIGHT.fileName + Math.log2(1 + bestCount - nameCount)
       : WEIGHT[source.entity];
-  return {
-    source,
-    slots: places.map(({ slot }) => slot),
-    fit,
-    weight: fit === FIT.close ? weight : weight / 2,
-  };
+  ranked.weight = ranked.fit === FIT.close ? weight : weight / 2;
+  return ranked;
+}
+
+/**
+ * The pages or passages to show, best first: those that hold all that is needed. Failing that, those
+ * with any term, and a rare term's page before the many with "the".
+ */
+export function bestSlotsOf(ranked: RankedSource): number[] {
+  const hits = ranked.hits.filter(({ slot }) => slot !== TITLE_SLOT);
+  const complete = hits.filter((hit) => fitOf(hit, ranked) !== FIT.partial);
+  if (complete.length > 0 || (ranked.fit !== FIT.partial && ranked.source.entity !== 'Note')) {
+    complete.sort((a, b) => fitOf(b, ranked) - fitOf(a, ranked) || countOf(b.terms) - countOf(a.terms));
+    return complete.map(({ slot }) => slot);
+  }
+  const counts = new Map<TermSet, number>();
+  for (const { terms } of hits) counts.set(terms, (counts.get(terms) ?? 0) + 1);
+  return hits.sort((a, b) => counts.get(a.terms)! - counts.get(b.terms)!).map(({ slot }) => slot);
 }
 
 /** Ranks the sources of one meeting or to-do. Null if together they lack a needed term. */
@@ -121,27 +122,25 @@ function rankResult(
     ({ recordId, resultId, entity }) => recordId === resultId && entity !== 'Note',
   );
   const needed = hasTitleHit ? neededBeneath(sources[0]!.title, neededInSubject, query) : neededInSubject;
-  const places = sources.map((source) => placesIn(source, hitsOf(source), needed, query));
-  const complete = places.map((ofSource) => ofSource.filter(({ fit }) => fit !== FIT.partial));
-  const isScattered = complete.every(({ length }) => length === 0);
-
-  const ranked = (isScattered ? places : complete)
-    .flatMap((shown, index) => (shown.length > 0 ? [rankSource(sources[index]!, shown)] : []))
-    .sort((a, b) => b.fit - a.fit || b.weight - a.weight) as RankedResult['sources'];
+  const all = sources.map((source) => rankSource(source, hitsOf(source), needed, query));
+  all.sort((a, b) => b.fit - a.fit || b.weight - a.weight);
+  const isScattered = all[0]!.fit === FIT.partial;
+  const ranked = (
+    isScattered ? all : all.filter(({ fit }) => fit !== FIT.partial)
+  ) as RankedResult['sources'];
   const fit = Math.min(ranked[0].fit, FIT.underHeadings);
   const weight = ranked.reduce((sum, source) => (source.fit >= fit ? sum + source.weight : sum), 0);
   return { sources: ranked, isScattered, fit, weight };
 }
 
 function bestFirst(a: RankedResult, b: RankedResult): number {
-  const [first, second] = [a.sources[0].source, b.sources[0].source];
-  const [firstDate, secondDate] = [first.date ?? '', second.date ?? ''];
+  const first = a.sources[0].source;
+  const second = b.sources[0].source;
   return (
     b.fit - a.fit ||
-    (first.done ?? 0) - (second.done ?? 0) ||
+    first.done - second.done ||
     b.weight - a.weight ||
-    Number(firstDate < secondDate) - Number(firstDate > secondDate) ||
-    second.key - first.key
+    (first.date === second.date ? second.key - first.key : first.date < second.date ? 1 : -1)
   );
 }
 

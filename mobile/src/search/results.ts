@@ -1,11 +1,12 @@
 import type { Sql } from '../db/sql';
 import { parseQuery, type SearchQuery } from './query';
-import { rankResults, type RankedResult, type RankedSource } from './ranking';
+import { bestSlotsOf, rankResults, type RankedResult, type RankedSource } from './ranking';
 import { markMatches, snippetOf, type Snippet } from './snippet';
-import type { SearchedSubject } from './sources';
-import { readTexts, rowIdOf, TITLE_SLOT } from './textRows';
+import type { SearchedSubject, Source } from './sources';
+import { readTexts, rowIdOf, SLOTS_PER_SOURCE } from './textRows';
 
-export const RESULTS_PER_SCREEN = 6;
+/** Enough titles, names and snippets to fill a tall screen. */
+export const LINES_PER_SCREEN = 16;
 const FIRST_PAGES_PER_PDF = 3;
 
 export interface PdfMatch {
@@ -33,6 +34,7 @@ export interface SearchResult {
 /** Which of a search's results are wanted. */
 export interface SearchWindow {
   subjectId?: string;
+  /** Without it, one screenful. */
   resultCount?: number;
   /** By attachment id, for the PDFs that show more than their first pages. */
   pageCounts?: Record<string, number>;
@@ -51,40 +53,66 @@ export interface Search {
   show(sql: Sql, window?: SearchWindow): Promise<SearchOutcome>;
 }
 
-const matchingPages = ({ slots }: RankedSource): number[] => slots.filter((slot) => slot !== TITLE_SLOT);
+/** A source with the rows that it shows. */
+interface ShownSource {
+  source: Source;
+  rowIds: number[];
+  matchingCount: number;
+}
 
-function shownSlots(ranked: RankedSource, { pageCounts }: SearchWindow): number[] {
-  const { entity, recordId } = ranked.source;
-  if (entity === 'Note') return ranked.slots.slice(0, 1);
-  return matchingPages(ranked).slice(0, pageCounts?.[recordId] ?? FIRST_PAGES_PER_PDF);
+function shownSourceOf(ranked: RankedSource, { pageCounts }: SearchWindow): ShownSource {
+  const { source } = ranked;
+  const slots = bestSlotsOf(ranked);
+  const count = source.entity === 'Note' ? 1 : (pageCounts?.[source.recordId] ?? FIRST_PAGES_PER_PDF);
+  return {
+    source,
+    rowIds: slots.slice(0, count).map((slot) => rowIdOf(source.key, slot)),
+    matchingCount: slots.length,
+  };
+}
+
+/** The sources of each result that the window takes. */
+function takeWindow(results: RankedResult[], window: SearchWindow): ShownSource[][] {
+  const taken: ShownSource[][] = [];
+  let lines = 0;
+  for (const { sources } of results) {
+    if (window.resultCount === undefined ? lines >= LINES_PER_SCREEN : taken.length >= window.resultCount)
+      break;
+    const shown = sources.map((ranked) => shownSourceOf(ranked, window));
+    taken.push(shown);
+    // Pages that were asked for later must not push results off the first screen.
+    for (const { source, rowIds } of shown) {
+      lines += Number(source.entity === 'Attachment') + Math.min(rowIds.length, FIRST_PAGES_PER_PDF);
+    }
+    lines++;
+  }
+  return taken;
 }
 
 function describe(
-  { sources, isScattered }: RankedResult,
-  window: SearchWindow,
+  shown: ShownSource[],
+  isScattered: boolean,
   query: SearchQuery,
   snippets: Map<number, Snippet>,
 ): SearchResult {
-  const snippetAt = ({ source }: RankedSource, slot: number): Snippet =>
-    snippets.get(rowIdOf(source.key, slot)) ?? [];
-  const { entity, resultId, subjectId, title, date, done } = sources[0].source;
-  const note = sources.find(({ source }) => source.entity === 'Note');
+  const { entity, resultId, subjectId, title, date, done } = shown[0]!.source;
+  const note = shown.find(({ source }) => source.entity === 'Note');
   return {
     kind: entity === 'TodoItem' ? 'todo' : 'meeting',
     id: resultId,
     subjectId,
     title: markMatches(title, query),
-    date,
+    date: date || null,
     isDone: done === 1,
     isScattered,
-    note: note ? snippetAt(note, note.slots[0]!) : null,
-    pdfs: sources
+    note: note ? snippets.get(note.rowIds[0]!)! : null,
+    pdfs: shown
       .filter(({ source }) => source.entity === 'Attachment')
-      .map((pdf) => ({
-        attachmentId: pdf.source.recordId,
-        fileName: markMatches(pdf.source.fileName!, query),
-        pages: shownSlots(pdf, window).map((page) => ({ page, snippet: snippetAt(pdf, page) })),
-        matchingPageCount: matchingPages(pdf).length,
+      .map(({ source, rowIds, matchingCount }) => ({
+        attachmentId: source.recordId,
+        fileName: markMatches(source.fileName!, query),
+        pages: rowIds.map((rowId) => ({ page: rowId % SLOTS_PER_SOURCE, snippet: snippets.get(rowId)! })),
+        matchingPageCount: matchingCount,
       })),
   };
 }
@@ -94,13 +122,9 @@ export async function startSearch(sql: Sql, query: SearchQuery): Promise<Search>
   const snippets = new Map<number, Snippet>();
   return {
     async show(sql, window = {}) {
-      const { subjectId, resultCount = RESULTS_PER_SCREEN } = window;
-      const all = subjects.flatMap(({ id, results }) => (!subjectId || id === subjectId ? results : []));
-      const shown = all.slice(0, resultCount);
-      const missing = shown
-        .flatMap(({ sources }) => sources)
-        .flatMap((ranked) => shownSlots(ranked, window).map((slot) => rowIdOf(ranked.source.key, slot)))
-        .filter((rowId) => !snippets.has(rowId));
+      const all = subjects.flatMap(({ id, results }) => ((window.subjectId ?? id) === id ? results : []));
+      const shown = takeWindow(all, window);
+      const missing = shown.flat().flatMap(({ rowIds }) => rowIds.filter((rowId) => !snippets.has(rowId)));
       if (missing.length > 0) {
         for (const [rowId, text] of await readTexts(sql, missing))
           snippets.set(rowId, snippetOf(text, query));
@@ -113,7 +137,7 @@ export async function startSearch(sql: Sql, query: SearchQuery): Promise<Search>
           resultCount: results.length,
         })),
         totalCount: all.length,
-        results: shown.map((result) => describe(result, window, query, snippets)),
+        results: shown.map((sources, index) => describe(sources, all[index]!.isScattered, query, snippets)),
       };
     },
   };

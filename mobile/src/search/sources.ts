@@ -1,4 +1,5 @@
 import { firstRow, type Sql } from '../db/sql';
+import { selectJson } from './textRows';
 
 /** A record with hits, and the meeting or to-do under which it is shown. */
 export interface Source {
@@ -9,9 +10,9 @@ export interface Source {
   resultId: string;
   subjectId: string;
   title: string;
-  /** A meeting's day, or a to-do's due instant. */
-  date: string | null;
-  done: number | null;
+  /** A meeting's day, or a to-do's due instant if it has one. */
+  date: string;
+  done: 0 | 1;
 }
 
 export interface SearchedSubject {
@@ -25,16 +26,19 @@ export const listLiveSubjects = (sql: Sql): Promise<SearchedSubject[]> =>
 
 /** Leaves out a source whose record or meeting is deleted, or has not arrived yet. */
 export function findLiveSources(sql: Sql, keys: number[]): Promise<Source[]> {
-  return sql.all(
-    `SELECT s.key, s.entity, s.recordId, a.fileName, coalesce(m.id, t.id) AS resultId,
-       coalesce(m.subjectId, t.subjectId) AS subjectId, coalesce(m.title, t.title) AS title,
-       coalesce(m.date, t.dueAt) AS date, t.done
+  return selectJson(
+    sql,
+    `SELECT json_group_array(json_object(
+       'key', s.key, 'entity', s.entity, 'recordId', s.recordId, 'fileName', a.fileName,
+       'resultId', coalesce(m.id, t.id), 'subjectId', coalesce(m.subjectId, t.subjectId),
+       'title', coalesce(m.title, t.title), 'date', coalesce(m.date, t.dueAt, ''), 'done', coalesce(t.done, 0)
+     )) AS json
      FROM json_each(?) wanted
      CROSS JOIN search_sources s ON s.key = wanted.value
      LEFT JOIN attachments a ON a.id = iif(s.entity = 'Attachment', s.recordId, NULL) AND a.deleted = 0
      LEFT JOIN meetings m ON m.id = iif(s.entity IN ('Meeting', 'Note'), s.recordId, a.meetingId) AND m.deleted = 0
      LEFT JOIN todos t ON t.id = iif(s.entity = 'TodoItem', s.recordId, NULL) AND t.deleted = 0
-     WHERE resultId IS NOT NULL`,
+     WHERE m.id IS NOT NULL OR t.id IS NOT NULL`,
     [JSON.stringify(keys)],
   );
 }

@@ -16,6 +16,11 @@ export interface TextRow {
 
 export const rowIdOf = (source: number, slot: number): number => source * SLOTS_PER_SOURCE + slot;
 
+/** Runs a query that gives one value, named `json`. That leaves SQLite far faster than many rows do. */
+export async function selectJson<Value>(sql: Sql, statement: string, params: string[]): Promise<Value> {
+  return JSON.parse((await firstRow<{ json: string }>(sql, statement, params))!.json) as Value;
+}
+
 export async function findSource(sql: Sql, entity: Entity, recordId: string): Promise<number | undefined> {
   const statement = 'SELECT key FROM search_sources WHERE entity = ? AND recordId = ?';
   return (await firstRow<{ key: number }>(sql, statement, [entity, recordId]))?.key;

@@ -2,7 +2,7 @@ import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RESULTS_PER_SCREEN, type SearchOutcome, type SearchResult } from '../../search/results';
+import { LINES_PER_SCREEN, type SearchOutcome, type SearchResult } from '../../search/results';
 import { SPACE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { ColorDot } from '../ColorDot';
@@ -55,7 +55,7 @@ export const ResultList = memo(function ResultList({
       testID="search-results"
       data={results}
       renderItem={renderResult}
-      initialNumToRender={RESULTS_PER_SCREEN}
+      initialNumToRender={LINES_PER_SCREEN}
       onEndReached={results.length < totalCount ? onEndReached : undefined}
       onEndReachedThreshold={0.5}
       keyboardShouldPersistTaps="handled"
