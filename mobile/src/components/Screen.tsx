@@ -4,6 +4,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReturningFocus } from '../hooks/useReturningFocus';
 import { CONTENT_MAX_PX, SPACE } from '../theme/tokens';
 import { themedStyles } from '../theme/usePalette';
 import { AppText } from './AppText';
@@ -32,12 +33,13 @@ export function Screen(props: ScreenProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const returningFocus = useReturningFocus();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={props.testID}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={props.testID} {...returningFocus}>
       <View role="banner" style={[styles.header, sides, { paddingTop: insets.top }]}>
         <View style={[styles.headerRow, { maxWidth }, isRoot && styles.rootRow]}>
           {!isRoot && (
