@@ -7,16 +7,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-const CHOICE_ROLES = ['checkbox', 'radio', 'switch', 'tab', 'menuitem'];
+/** react-native-web answers the space bar for buttons only, and leaves Enter on a link to an `<a>`. */
+const UNANSWERED_KEYS: Record<string, string> = { checkbox: ' ', radio: ' ', tab: ' ', link: 'Enter' };
 
 /** The base of everything that can be tapped: it shows hover, press and the disabled state. */
 export function Touchable({ style, role = 'button', ...props }: TouchableProps): ReactElement {
   const styles = useStyles();
   const [hovered, setHovered] = useState(false);
-  // react-native-web answers the space bar for buttons only.
-  const spaceBar = CHOICE_ROLES.includes(role) && {
+  const keyboard = role in UNANSWERED_KEYS && {
     onKeyDown(event: Parameters<NonNullable<PressableProps['onPress']>>[0] & { key: string }): void {
-      if (event.key !== ' ' || props.disabled) return;
+      if (event.key !== UNANSWERED_KEYS[role] || props.disabled) return;
       event.preventDefault();
       props.onPress?.(event);
     },
@@ -26,7 +26,7 @@ export function Touchable({ style, role = 'button', ...props }: TouchableProps):
       role={role}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
-      {...(spaceBar as object)}
+      {...(keyboard as object)}
       {...props}
       style={({ pressed }) => [
         hovered && !props.disabled && styles.hovered,
