@@ -1,26 +1,20 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Images from 'lucide-react-native/icons/images';
 import Mic from 'lucide-react-native/icons/mic';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Touchable, type TouchableProps } from '../components/Touchable';
-import type { LocalAttachment } from '../db/tables';
-import { usePdfImport } from '../hooks/usePdfImport';
-import { usePhotoImport } from '../hooks/usePhotoImport';
 import type { MeetingRecorder } from '../hooks/useRecorder';
 import { CameraSheet } from '../photos/CameraSheet';
-import { isImageFile } from '../photos/imageFiles';
-import { watchDroppedFiles } from '../platform/droppedFiles';
 import { RADIUS, SPACE, TOUCH_TARGET_PX } from '../theme/tokens';
 import { useIsWide } from '../theme/useIsWide';
 import { usePalette } from '../theme/usePalette';
-import { cardHtmlOf } from './attachmentViews';
 import type { NoteController } from './noteController';
+import { useAttaching } from './useAttaching';
 
 interface AttachBarProps {
   note: NoteController;
@@ -32,21 +26,7 @@ interface AttachBarProps {
 
 export function AttachBar({ note, meetingId, recorder, isHidden }: AttachBarProps): ReactElement {
   const { t } = useTranslation();
-  const showCard = (attachment: LocalAttachment): Promise<void> => note.insert(cardHtmlOf(attachment));
-  const { pickPdfs, importPdfs } = usePdfImport(meetingId, showCard);
-  const { takePhoto, pickPhotos, importPhotos, camera } = usePhotoImport(meetingId, showCard);
-
-  useFocusEffect(
-    useCallback(
-      () =>
-        watchDroppedFiles((files) => {
-          void importPdfs(files.filter((file) => !isImageFile(file)));
-          void importPhotos(files.filter(isImageFile));
-        }),
-      [importPdfs, importPhotos],
-    ),
-  );
-
+  const { pickPdfs, takePhoto, pickPhotos, camera } = useAttaching(note, meetingId);
   return (
     <View style={[styles.bar, isHidden && styles.hidden]}>
       <AttachButton testID="take-photo" icon={Camera} label={t('attach.camera')} onPress={takePhoto} />

@@ -1,56 +1,40 @@
 import { MEGABYTE, NOTE_MAX_BYTES } from '@class-notes/shared/limits';
-import { CONFLICTED_COPY_LABEL } from '@class-notes/shared/notes/merge';
 import type { AudioMark } from '@class-notes/shared/records';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme, useWindowDimensions } from 'react-native';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Skeletons } from '../components/Skeletons';
 import { useFeedback } from '../hooks/useFeedback';
 import { useAttachments } from '../hooks/useRecords';
-import { useAppSelector } from '../store/hooks';
-import { viewOf } from './attachmentViews';
 import type { NoteController } from './noteController';
 import { NoteSurface } from './NoteSurface';
+import { PageFeed } from './PageFeed';
 import type { PageEvent } from './protocol';
 import { useCardActions } from './useCardActions';
 
 interface NoteBodyProps {
   note: NoteController;
   meetingId: string;
-  /** A search query to scroll to. */
+  /** A search query to scroll to, and the PDF that it was found in. */
   find?: string;
+  foundIn?: string;
   onOpenPdf: (id: string, page?: number) => void;
   onPlay: (mark: AudioMark | undefined) => void;
 }
 
-/** The note's page, told how to look and what its attachments are, and answered when it asks. */
-export function NoteBody({ note, meetingId, find, onOpenPdf, onPlay }: NoteBodyProps): ReactElement {
+/** The note's page, and the app's answers to what it asks. */
+export function NoteBody({ note, meetingId, find, foundIn, onOpenPdf, onPlay }: NoteBodyProps): ReactElement {
   const { t } = useTranslation();
   const { toast, attempt } = useFeedback();
   const cards = useCardActions(note, meetingId, onOpenPdf);
   const attachments = useAttachments(meetingId).data;
-  const transfers = useAppSelector((state) => state.sync.transfers);
-  const reachable = useAppSelector((state) => state.sync.status.reachable);
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { fontScale } = useWindowDimensions();
   const [hasFailed, setFailed] = useState(false);
 
   useEffect(() => {
-    const labels = { ...t('note', { returnObjects: true }), conflictedCopy: CONFLICTED_COPY_LABEL };
-    note.send({ type: 'appearance', appearance: { scheme, fontScale, labels } });
-  }, [note, scheme, fontScale, t]);
-
-  useEffect(() => {
-    const views = attachments?.map((attachment) => viewOf(attachment, transfers[attachment.id], reachable));
-    if (views) note.send({ type: 'attachments', attachments: views });
-  }, [note, attachments, transfers, reachable]);
-
-  useEffect(() => {
-    if (find) note.send({ type: 'reveal', query: find });
-  }, [note, find]);
+    if (find) note.send({ type: 'reveal', query: find, cardId: foundIn });
+  }, [note, find, foundIn]);
 
   function answer(event: PageEvent): unknown {
     switch (event.type) {
@@ -83,10 +67,13 @@ export function NoteBody({ note, meetingId, find, onOpenPdf, onPlay }: NoteBodyP
   }
   if (!attachments) return <Skeletons />;
   return (
-    <NoteSurface
-      connect={note.connect}
-      onEvent={(event) => attempt(() => answer(event))}
-      onLoadFailed={() => setFailed(true)}
-    />
+    <>
+      <PageFeed note={note} attachments={attachments} />
+      <NoteSurface
+        connect={note.connect}
+        onEvent={(event) => attempt(() => answer(event))}
+        onLoadFailed={() => setFailed(true)}
+      />
+    </>
   );
 }

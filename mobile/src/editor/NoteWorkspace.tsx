@@ -51,7 +51,7 @@ export function NoteWorkspace({
 
   function openPdf(attachmentId: string, atPage?: number): void {
     if (!hasRoom) return navigation.navigate('PdfViewer', { attachmentId, page: atPage });
-    navigation.setParams({ pdf: attachmentId, page: atPage });
+    navigation.setParams({ pdf: attachmentId, page: atPage, find: undefined });
     setJumps(jumps + 1);
   }
 
@@ -62,7 +62,14 @@ export function NoteWorkspace({
         {isWide && bars}
         <RecorderBar meetingId={meetingId} />
         <SaveFailure note={note} />
-        <NoteBody note={note} meetingId={meetingId} find={find} onOpenPdf={openPdf} onPlay={onPlay} />
+        <NoteBody
+          note={note}
+          meetingId={meetingId}
+          find={find}
+          foundIn={pdfId}
+          onOpenPdf={openPdf}
+          onPlay={onPlay}
+        />
         {!isWide && bars}
       </View>
       {pdf && !pdf.deleted && (
@@ -70,13 +77,17 @@ export function NoteWorkspace({
           <PdfPane
             attachmentId={pdf.id}
             page={page}
+            find={find}
             jumpKey={jumps}
             // Once the reader has moved on, a reload should open where they are.
             onPage={(reached) =>
               page !== undefined && reached !== page && navigation.setParams({ page: undefined })
             }
-            onAddToNote={(reference) => attempt(() => note.insert(pageLinkHtml(pdf, reference)))}
-            onClose={() => navigation.setParams({ pdf: undefined, page: undefined })}
+            onAddToNote={(reference) => {
+              attempt(() => note.insert(pageLinkHtml(pdf, reference)));
+              note.send({ type: 'focus' });
+            }}
+            onClose={() => navigation.setParams({ pdf: undefined, page: undefined, find: undefined })}
           />
         </View>
       )}

@@ -96,13 +96,16 @@ export async function openNoteController(
   ];
   update({ isConfirmed: await readConfirmed() });
 
-  const isShown = (): boolean => toPage !== null && status.tools !== null;
+  const isShown = (): boolean => status.tools !== null;
   return {
     send,
     isShown,
     connect(pageInput) {
       toPage = pageInput;
-      return () => (toPage = null);
+      return () => {
+        toPage = null;
+        update({ tools: null });
+      };
     },
     hear(event) {
       if (event.type === 'started') {

@@ -6,11 +6,11 @@ export const FORMATS = [
   'italic',
   'underline',
   'highlight',
-  'heading',
-  'subheading',
   'bulletList',
   'orderedList',
   'taskList',
+  'heading',
+  'subheading',
 ] as const;
 export type Format = (typeof FORMATS)[number];
 export type Tool = Format | 'undo' | 'redo';
@@ -78,7 +78,9 @@ export type PageCommand =
   | { type: 'restoreCard'; id: string }
   /** Answers `pasteHeld`: the id that each attachment has in this meeting. The others are left out. */
   | { type: 'releasePaste'; ids: Record<string, string> }
-  | { type: 'reveal'; query: string }
+  /** Scrolls to the query's match in the text, or else to this card. */
+  | { type: 'reveal'; query: string; cardId?: string }
+  | { type: 'focus' }
   | { type: 'blur' };
 
 export type PageEvent =

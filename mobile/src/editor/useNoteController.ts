@@ -3,6 +3,7 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import type { QueryState } from '../hooks/createQueryHook';
 import { useFeedback } from '../hooks/useFeedback';
 import { useLibrary } from '../hooks/useLibrary';
+import { i18n } from '../i18n';
 import { describeError } from '../i18n/describeError';
 import { openNoteController, type NoteController, type NoteStatus } from './noteController';
 
@@ -12,7 +13,7 @@ export function useNoteController(
   currentMark: () => AudioMark | null,
 ): QueryState<NoteController> {
   const library = useLibrary();
-  const { attempt } = useFeedback();
+  const { toast } = useFeedback();
   const [tries, setTries] = useState(0);
   const [opened, setOpened] = useState<{ data?: NoteController; error?: string }>({});
 
@@ -23,17 +24,18 @@ export function useNoteController(
       (data) => setOpened({ data: (note = data) }),
       (error: unknown) => setOpened({ error: describeError(error) }),
     );
-    // An open note queues its save at once, ahead of the library's own closing.
-    return () =>
-      attempt(
-        () =>
-          note?.close() ??
-          opening.then(
-            (late) => late.close(),
-            () => undefined,
-          ),
+    // The screen is gone by then, so the message itself offers the way to keep the text.
+    const closeOrOfferRetry = (open: NoteController): void =>
+      void open.close().catch((error: unknown) =>
+        toast({
+          message: i18n.t('editor.notSaved', { cause: describeError(error) }),
+          isError: true,
+          action: { label: i18n.t('common.retry'), onPress: () => closeOrOfferRetry(open) },
+        }),
       );
-  }, [library, meetingId, currentMark, attempt, tries]);
+    // An open note queues its save at once, ahead of the library's own closing.
+    return () => (note ? closeOrOfferRetry(note) : void opening.then(closeOrOfferRetry, () => undefined));
+  }, [library, meetingId, currentMark, toast, tries]);
 
   return { data: opened.data, error: opened.error, reload: () => setTries(tries + 1) };
 }

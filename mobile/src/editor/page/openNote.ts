@@ -1,6 +1,6 @@
 import type { Node as NoteNode } from '@tiptap/pm/model';
 import { EditorState, Selection, type Transaction } from '@tiptap/pm/state';
-import { isHistoryTransaction } from '@tiptap/pm/history';
+import { closeHistory, isHistoryTransaction } from '@tiptap/pm/history';
 import type { PageCommand } from '../protocol';
 import { spliceBetween, warmUp } from './blockHtml';
 import { blockIdOf, changesOnlyText } from './blockIds';
@@ -119,6 +119,8 @@ export function openNote(
         return applyTool(editor, command.tool);
       case 'insert':
         view.dispatch(insertBlocks(view.state, parseBlocks(schema, command.html)));
+        // Undoing what is typed next must not take these blocks with it.
+        view.dispatch(closeHistory(view.state.tr));
         return scrollToCaret();
       case 'removeCard': {
         const [transaction, removed] = removeCards(view.state, command.id);
@@ -132,7 +134,9 @@ export function openNote(
       case 'releasePaste':
         return pasteGuard.release(view, command.ids);
       case 'reveal':
-        return revealMatch(view, sheet, context, command.query);
+        return revealMatch(view, sheet, command.query, command.cardId);
+      case 'focus':
+        return view.focus();
       case 'blur':
         return view.dom.blur();
     }

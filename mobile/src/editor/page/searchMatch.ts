@@ -4,7 +4,6 @@ import { Plugin, PluginKey } from '@tiptap/pm/state';
 import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 import { findBestMatch, findMatches } from '../../search/matches';
 import { parseQuery, type SearchQuery } from '../../search/query';
-import type { PageContext } from './context';
 
 /** On each side of the match that is scrolled to. A short word can match a long note many thousand times. */
 const MOST_HIGHLIGHTS = 200;
@@ -55,16 +54,12 @@ function highlightText(view: EditorView, query: SearchQuery): Element | null {
   return view.dom.querySelector('.note-best');
 }
 
-/** Scrolls to the query's best match in the text, or else to a page link or card that it names. */
-export function revealMatch(view: EditorView, page: Element, context: PageContext, text: string): void {
+/** Scrolls to the query's best match in the text, or else to the card, or to a page link that matches. */
+export function revealMatch(view: EditorView, sheet: Element, text: string, cardId?: string): void {
   const query = parseQuery(text);
   if (!query) return;
-  const nameOf = (part: HTMLElement): string =>
-    part.dataset.card ? (context.attachments.get(part.dataset.card)?.name ?? '') : part.textContent;
-  const target =
-    highlightText(view, query) ??
-    [...page.querySelectorAll<HTMLElement>('.note-card, .note-page-link')].find(
-      (part) => findMatches(nameOf(part), query).length > 0,
-    );
-  target?.scrollIntoView({ block: 'center' });
+  const isWanted = ({ dataset, textContent }: HTMLElement): boolean =>
+    cardId ? dataset.card === cardId : findMatches(textContent, query).length > 0;
+  const candidates = sheet.querySelectorAll<HTMLElement>(cardId ? '.note-card' : '.note-page-link');
+  (highlightText(view, query) ?? [...candidates].find(isWanted))?.scrollIntoView({ block: 'center' });
 }
