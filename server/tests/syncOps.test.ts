@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { NOTE_MAX_BYTES } from '@class-notes/shared/limits';
 import { noteIdFor } from '@class-notes/shared/notes/note';
 import { pullReplySchema } from '@class-notes/shared/sync';
+import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { writeAccount } from '../src/db/accountWrite';
 import { atSecond, noteOp, opOf, pullAll, pullPage, push } from './support/syncCalls';
@@ -57,6 +58,24 @@ describe('push', () => {
       });
     });
     expect(Object.keys(await pullAll(account))).toEqual([good.recordId]);
+  });
+
+  test('no value in any field fails a batch, or stores what a device cannot read', async () => {
+    const valid = [
+      opOf('Subject', newSubject()),
+      opOf('Meeting', newMeeting({ deleted: true })),
+      opOf('Attachment', newAttachment()),
+      noteOp(randomUUID(), '<p>text</p>', { clock: { a: 1 }, blockTimestamps: {} }),
+    ];
+    const values = fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary' }), fc.date({ noInvalidDate: true }));
+    const spoiled = fc.tuple(fc.constantFrom(...valid), fc.nat(), values).map(([op, at, value]) => {
+      const names = Object.keys(op.record);
+      const record = { ...op.record, id: randomUUID(), [names[at % names.length]]: value };
+      return { ...op, recordId: record.id, record };
+    });
+    const results = await push(account, ...fc.sample(spoiled, { seed: 3, numRuns: 400 }));
+    expect(new Set(statusesOf(results))).toContain('stored');
+    expect(pullReplySchema.safeParse(await pullPage(account)).error).toBeUndefined();
   });
 
   test('odd but harmless ops are stored in a form that a device can read', async () => {

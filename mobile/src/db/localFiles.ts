@@ -26,13 +26,10 @@ export interface WaitingUpload {
 const FAILURES_UNTIL_FAILED = 5;
 export const HAS_FAILED_SQL = `attempts >= ${FAILURES_UNTIL_FAILED}`;
 
-/** A column of the file record of the `local_files` row in the outer query, found by its key. */
-export const fileColumnSql = (column: string): string =>
-  `coalesce((SELECT ${column} FROM attachments WHERE id = local_files.recordId),
-            (SELECT ${column} FROM recordings WHERE id = local_files.recordId))`;
-
 /** Picks the `local_files` rows of live files that the server has not confirmed. */
-export const UNCONFIRMED_SQL = `uploadState != 'uploaded' AND ${fileColumnSql('deleted')} = 0`;
+export const UNCONFIRMED_SQL = `uploadState != 'uploaded' AND 0 = coalesce(
+  (SELECT deleted FROM attachments WHERE id = local_files.recordId),
+  (SELECT deleted FROM recordings WHERE id = local_files.recordId))`;
 
 /** Notes that the file store now holds this record's bytes. Call it after they are safely there. */
 export async function markFileHeld(

@@ -1,26 +1,31 @@
 import { noteIdFor } from '@class-notes/shared/notes/note';
 import { ENTITIES, type Entity } from '@class-notes/shared/records';
 import type { Topic } from './library';
-import { fileColumnSql, HAS_FAILED_SQL, UNCONFIRMED_SQL } from './localFiles';
+import { HAS_FAILED_SQL, UNCONFIRMED_SQL } from './localFiles';
 import { firstRow, type Sql } from './sql';
 
 /** The changes after which the badge, the counts and the list of failures can differ. */
-export const SYNC_STATE_TOPICS: Topic[] = ['SyncOp', 'LocalFile'];
+export const SYNC_STATE_TOPICS: Topic[] = ['SyncOp', 'LocalFile', 'Attachment', 'Recording'];
 
-/** Whether the server has confirmed this meeting, its subject, its note, and its files with their bytes. */
+/**
+ * Whether the server has confirmed this meeting, its subject, its note, and its files with their bytes,
+ * whichever device still has to upload them.
+ */
 export async function isMeetingConfirmed(sql: Sql, meetingId: string): Promise<boolean> {
   const opsOn = (entity: Entity, ids: string): string =>
     `SELECT 1 FROM sync_ops WHERE entity = '${entity}' AND recordId IN (${ids})`;
   const unconfirmed = [
-    opsOn('Subject', 'SELECT subjectId FROM meetings WHERE id = (SELECT id FROM target)'),
-    opsOn('Meeting', 'SELECT id FROM target'),
-    opsOn('Note', 'SELECT noteId FROM target'),
-    opsOn('Attachment', 'SELECT id FROM attachments WHERE meetingId = (SELECT id FROM target)'),
-    opsOn('Recording', 'SELECT id FROM recordings WHERE meetingId = (SELECT id FROM target)'),
-    `SELECT 1 FROM local_files WHERE ${UNCONFIRMED_SQL} AND ${fileColumnSql('meetingId')} = (SELECT id FROM target)`,
+    opsOn('Subject', 'SELECT subjectId FROM meetings WHERE id = ?'),
+    opsOn('Meeting', '?'),
+    opsOn('Attachment', 'SELECT id FROM attachments WHERE meetingId = ?'),
+    opsOn('Recording', 'SELECT id FROM recordings WHERE meetingId = ?'),
+    `SELECT 1 FROM file_records file WHERE meetingId = ? AND NOT deleted
+       AND storagePath IS NULL AND (NOT expired OR EXISTS (SELECT 1 FROM local_files WHERE recordId = file.id))`,
   ];
-  const statement = `WITH target (id, noteId) AS (VALUES (?, ?)) ${unconfirmed.join(' UNION ALL ')} LIMIT 1`;
-  return (await firstRow(sql, statement, [meetingId, noteIdFor(meetingId)])) === null;
+  const statement = `${[opsOn('Note', '?'), ...unconfirmed].join(' UNION ALL ')} LIMIT 1`;
+  return (
+    (await firstRow(sql, statement, [noteIdFor(meetingId), ...unconfirmed.map(() => meetingId)])) === null
+  );
 }
 
 /** What signing out would lose. `failed` counts those of the records and files that have failed. */

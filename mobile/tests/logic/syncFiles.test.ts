@@ -135,6 +135,7 @@ describe('downloads', () => {
     await a.sync();
     await goOnline(b);
     await expect(b.engine.fetchFile(photo.id)).rejects.toThrow('fileNotUploaded');
+    expect(await read(b, isMeetingConfirmed, meeting.id)).toBe(false);
 
     server.faults.refuseUploads = false;
     await a.wait(5000);
