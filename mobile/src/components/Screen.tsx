@@ -15,6 +15,8 @@ export interface ScreenProps {
   /** Also the browser tab's title. */
   title: string;
   subtitle?: string;
+  /** Drawn before the subtitle. */
+  status?: ReactNode;
   /** A first screen has no Back button. */
   isRoot?: boolean;
   /** Drawn in the title's place, such as a search field. */
@@ -54,11 +56,14 @@ export function Screen(props: ScreenProps): ReactElement {
             <AppText variant="header" headingLevel={1} numberOfLines={1}>
               {title}
             </AppText>
-            {subtitle && (
-              <AppText variant="caption" tone="secondary" numberOfLines={1}>
-                {subtitle}
-              </AppText>
-            )}
+            <View style={styles.subtitleRow}>
+              {props.status}
+              {subtitle && (
+                <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.fill}>
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
           </View>
           {headerContent && <View style={styles.fill}>{headerContent}</View>}
           {actions}
@@ -84,6 +89,7 @@ const useStyles = themedStyles((palette) => ({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
   },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   rootRow: { paddingLeft: SPACE.lg },
   fill: { flex: 1, minWidth: 0 },
   // Screen readers still get the heading.

@@ -5,6 +5,7 @@ import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Toast } from '../hooks/useFeedback';
 import { RADIUS, SPACE } from '../theme/tokens';
+import { useIsWide } from '../theme/useIsWide';
 import { themedStyles } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -16,7 +17,7 @@ const ERROR_SHOWN_MS = 12_000;
 /** Later ones wait their turn, so that none is missed. */
 const MOST_SHOWN = 3;
 /** Keeps toolbars and the floating button within reach. */
-const LIFT_PX = 136;
+const LIFT_PX = { narrow: 136, wide: 80 };
 
 export type ShownToast = Toast & { key: number };
 
@@ -28,9 +29,10 @@ interface ToastStackProps {
 export function ToastStack({ toasts, onDone }: ToastStackProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const lift = LIFT_PX[useIsWide() ? 'wide' : 'narrow'];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-      <View aria-live="polite" style={[styles.stack, { marginBottom: LIFT_PX + insets.bottom }]}>
+      <View aria-live="polite" style={[styles.stack, { marginBottom: lift + insets.bottom }]}>
         {toasts.slice(0, MOST_SHOWN).map((toast) => (
           <ToastRow key={toast.key} toast={toast} onDone={onDone} />
         ))}

@@ -53,7 +53,7 @@ function MeetingCard({ meeting }: { meeting: MeetingSummary }): ReactElement {
   const { openMenu } = useFeedback();
   const askAndDelete = useMeetingDeletion();
   const { id: meetingId, title, attachmentCount, recordingCount } = meeting;
-  const preview = meeting.preview?.replace(/\s+/g, ' ').trim();
+  const preview = meeting.preview?.trim().replace(/\s*\n\s*/g, ' · ');
 
   const showMenu = (): void =>
     openMenu({

@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
   content: {
     width: '100%',
     maxWidth: READING_MAX_PX,
-    alignSelf: 'center',
     padding: SPACE.lg,
     paddingBottom: FLOATING_CLEARANCE_PX,
   },
