@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
@@ -7,13 +6,11 @@ const ROOT = join(import.meta.dirname, '../..');
 const ENTRY_POINTS = { cli: 'server/src/cli.ts', pdfWorker: 'server/src/pdf/worker.ts' };
 
 /** Bundles the `class-notes` command, and the PDF worker beside it. */
-export async function buildServer(outdir = join(ROOT, 'dist/server')): Promise<void> {
+export async function bundleServer(outdir = join(ROOT, 'dist/server')): Promise<void> {
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: Object.entries(ENTRY_POINTS)
-      .filter(([, path]) => existsSync(join(ROOT, path)))
-      .map(([out, path]) => ({ in: path, out })),
+    entryPoints: ENTRY_POINTS,
     outdir,
     bundle: true,
     platform: 'node',
@@ -28,3 +25,5 @@ export async function buildServer(outdir = join(ROOT, 'dist/server')): Promise<v
     logLevel: 'warning',
   });
 }
+
+export { bundleServer as buildServer };

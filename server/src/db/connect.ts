@@ -4,11 +4,28 @@ import {
   Kysely,
   PostgresAdapter,
   PostgresDialect,
+  type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
 } from 'kysely';
 import pg from 'pg';
 import type { Db } from './schema';
+
+const MAX_KEPT_STATEMENTS = 500;
+
+/** Kysely prepares every query anew, which costs more than running most of them. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(sql) {
+      if (statements.size >= MAX_KEPT_STATEMENTS) statements.clear();
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      statements.set(sql, statement);
+      return statement;
+    },
+  };
+}
 
 export function connectSqlite(path: string): Db {
   const database = new Sqlite(path);
@@ -24,8 +41,9 @@ export function connectSqlite(path: string): Db {
       if (database.inTransaction) await super.rollbackTransaction(connection);
     }
   }
-  const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new Driver({ database });
+  const config = { database: keepingStatements(database) };
+  const dialect = new SqliteDialect(config);
+  dialect.createDriver = () => new Driver(config);
   return new Kysely({ dialect });
 }
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdir, mkdtemp, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { buildServer } from '../../../scripts/build/server';
+import { bundleServer } from '../../../scripts/build/server';
 import { createPostgresSchema } from './testDatabase';
 
 type Settings = Record<string, string>;
@@ -13,7 +13,7 @@ export async function buildCommand() {
   const root = await mkdtemp(join(tmpdir(), 'class-notes-'));
   await symlink(join(import.meta.dirname, '../../../node_modules'), join(root, 'node_modules'), 'junction');
   await writeFile(join(root, 'package.json'), '{"type":"module"}');
-  await buildServer(join(root, 'server'));
+  await bundleServer(join(root, 'server'));
   const cli = join(root, 'server/cli.js');
   const cwd = join(root, 'empty');
   await mkdir(cwd);
