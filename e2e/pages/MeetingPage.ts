@@ -57,6 +57,18 @@ export class MeetingPage {
     await (await chooser).setFiles(files.map((file) => ({ mimeType, ...file })));
   }
 
+  async drop(files: PickedFile[]) {
+    const encoded = files.map(({ buffer, ...file }) => ({ ...file, base64: buffer.toString('base64') }));
+    await this.editor.evaluate((note, dropped) => {
+      const dataTransfer = new DataTransfer();
+      for (const { name, mimeType, base64 } of dropped) {
+        const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+        dataTransfer.items.add(new File([bytes], name, { type: mimeType }));
+      }
+      note.dispatchEvent(new DragEvent('drop', { dataTransfer, bubbles: true, cancelable: true }));
+    }, encoded);
+  }
+
   async importPdf(buffer: Buffer, name = 'Week 3.pdf') {
     await this.pick('import-pdf', [{ name, buffer }]);
     await expect(this.card(name)).toBeVisible();

@@ -54,6 +54,15 @@ function highlightText(view: EditorView, query: SearchQuery): Element | null {
   return view.dom.querySelector('.note-best');
 }
 
+/** Photos above the target change height as they load, so it is followed until the user takes over. */
+function holdInSight(sheet: Element, target: Element): void {
+  const observer = new ResizeObserver(() => target.scrollIntoView({ block: 'center' }));
+  observer.observe(sheet);
+  for (const type of ['wheel', 'pointerdown', 'keydown']) {
+    window.addEventListener(type, () => observer.disconnect(), { once: true, capture: true, passive: true });
+  }
+}
+
 /** Scrolls to the query's best match in the text, or else to the card, or to a page link that matches. */
 export function revealMatch(view: EditorView, sheet: Element, text: string, cardId?: string): void {
   const query = parseQuery(text);
@@ -61,5 +70,6 @@ export function revealMatch(view: EditorView, sheet: Element, text: string, card
   const isWanted = ({ dataset, textContent }: HTMLElement): boolean =>
     cardId ? dataset.card === cardId : findMatches(textContent, query).length > 0;
   const candidates = sheet.querySelectorAll<HTMLElement>(cardId ? '.note-card' : '.note-page-link');
-  (highlightText(view, query) ?? [...candidates].find(isWanted))?.scrollIntoView({ block: 'center' });
+  const target = highlightText(view, query) ?? [...candidates].find(isWanted);
+  if (target) holdInSight(sheet, target);
 }

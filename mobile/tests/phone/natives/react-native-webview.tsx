@@ -14,6 +14,9 @@ function addLayout(window) {
     observe = (target) => window.setTimeout(() => this.report([{ target, isIntersecting: true }]));
     unobserve() {}
   };
+  window.ResizeObserver = class extends window.IntersectionObserver {
+    disconnect() {}
+  };
   window.Range.prototype.getClientRects = () => [];
   window.Range.prototype.getBoundingClientRect = () => window.document.body.getBoundingClientRect();
   window.Element.prototype.scrollIntoView = () => undefined;
