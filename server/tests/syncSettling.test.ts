@@ -91,6 +91,15 @@ describe('a delete against an edit', () => {
   });
 });
 
+test('an attachment follows the one note that shows it', async () => {
+  const moved = newMeeting({ subjectId: subject.id });
+  const card = `<div data-type="pdf" data-attachment-id="${pdf.id}"></div>`;
+  await push(account, opOf('Meeting', moved), noteOp(moved.id, card));
+  await push(account, deletion('Attachment', pdf));
+  await push(account, typed(2, card));
+  expect((await pullAll(account))[pdf.id]).toMatchObject({ meetingId: moved.id, deleted: false });
+});
+
 describe('subject names', () => {
   const namesAfter = async (...subjects) =>
     (await push(account, ...subjects.map((one) => opOf('Subject', one)))).map(({ record }) => record.name);

@@ -32,12 +32,10 @@ export async function followMoves(sql: Sql, place: NotePlace): Promise<NotePlace
 
 /** The note as another meeting's, without the cards and images whose files stayed behind. */
 export async function rehomeNote(sql: Sql, note: Note, meetingId: string): Promise<Note> {
-  const shownIds = JSON.stringify(attachmentIdsIn(note.contentHtml));
-  const elsewhere = 'id IN (SELECT value FROM json_each(?)) AND meetingId != ?';
-  const stayed = await selectRecords(sql, 'Attachment', elsewhere, [shownIds, meetingId]);
-  const stayedIds = new Set(stayed.map(({ id }) => id));
+  const moved = await selectRecords(sql, 'Attachment', 'meetingId = ?', [meetingId]);
+  const movedIds = new Set(moved.map(({ id }) => id));
   const blocks = parseBlocks(note.contentHtml).filter(
-    ({ text, attachmentIds }) => text !== '' || !attachmentIds.some((id) => stayedIds.has(id)),
+    ({ text, attachmentIds }) => text !== '' || attachmentIds.every((id) => movedIds.has(id)),
   );
   return { ...note, id: noteIdFor(meetingId), meetingId, version: 0, contentHtml: stampedHtmlOf(blocks) };
 }

@@ -1,14 +1,15 @@
-import { SUBJECT_NAME_MAX_CHARS } from '@class-notes/shared/limits';
+import { MEETING_MAX_ATTACHMENTS, SUBJECT_NAME_MAX_CHARS } from '@class-notes/shared/limits';
 import { attachmentIdsIn } from '@class-notes/shared/notes/blocks';
 import { holdsUnseenText } from '@class-notes/shared/notes/merge';
 import { noteIdFor } from '@class-notes/shared/notes/note';
-import type { Entity, Meeting, Subject } from '@class-notes/shared/records';
+import { recordIdSchema, type Entity, type Meeting, type Subject } from '@class-notes/shared/records';
 import { subjectNameKey } from '@class-notes/shared/subjectNames';
 import type { RecordChange } from '@class-notes/shared/sync';
 import { withEnding } from '@class-notes/shared/titles';
 import type { Batch } from './batch';
 
 const FILE_ENTITIES: Entity[] = ['Attachment', 'Recording'];
+const RESTORED_FILE = { deleted: false, deletedWithMeeting: false };
 
 /** Repairs what edits from different devices break when they meet. It runs once, after a push's ops. */
 export class Settlement {
@@ -31,7 +32,11 @@ export class Settlement {
       this.meetingIds.add(record.id);
       this.decidedMeetingIds.add(record.id);
     } else if (entity === 'TodoItem') this.subjectIds.add(record.subjectId);
-    else this.meetingIds.add(record.meetingId);
+    else {
+      // A file that changes meeting may leave a card behind.
+      const before = await this.batch.get(entity, record.id);
+      this.meetingIds.add(record.meetingId).add((before ?? record).meetingId);
+    }
   }
 
   async run(): Promise<void> {
@@ -49,7 +54,8 @@ export class Settlement {
       this.decidedMeetingIds.add(id);
     }
     this.subjectIds.add(meeting.subjectId);
-    await this.restoreFiles(id);
+    if (this.decidedMeetingIds.has(id)) await this.restoreFilesDeletedWith(id);
+    await this.claimShownAttachments(id);
   }
 
   private async holdsUnseenWork({ id, seenNoteClock }: Meeting): Promise<boolean> {
@@ -58,20 +64,38 @@ export class Settlement {
     return note !== undefined && holdsUnseenText(note, seenNoteClock ?? {});
   }
 
-  /** A live meeting gets back the files that were deleted with it, and those that its note still shows. */
-  private async restoreFiles(meetingId: string): Promise<void> {
-    const deletedFiles = await this.batch.childrenOf(meetingId, FILE_ENTITIES, 'deleted');
-    if (deletedFiles.length === 0) return;
-    const html = (await this.batch.get('Note', noteIdFor(meetingId)))?.contentHtml ?? '';
-    const shown = new Set(deletedFiles.some(({ id }) => html.includes(id)) ? attachmentIdsIn(html) : []);
-    const decided = this.decidedMeetingIds.has(meetingId);
-    for (const child of deletedFiles) {
-      if (!decided && !shown.has(child.id)) continue;
+  private async restoreFilesDeletedWith(meetingId: string): Promise<void> {
+    for (const child of await this.batch.childrenOf(meetingId, FILE_ENTITIES, 'deleted')) {
       const entity = child.entity as 'Attachment' | 'Recording';
       const file = await this.batch.get(entity, child.id);
-      if (file && (file.deletedWithMeeting ? decided : shown.has(file.id))) {
-        await this.batch.amend(entity, file, { deleted: false, deletedWithMeeting: false });
-      }
+      if (file?.deletedWithMeeting) await this.batch.amend(entity, file, RESTORED_FILE);
+    }
+  }
+
+  private async attachmentsShownIn(meetingId: string): Promise<string[]> {
+    const html = (await this.batch.get('Note', noteIdFor(meetingId)))?.contentHtml;
+    return html?.includes('data-attachment-id') ? attachmentIdsIn(html) : [];
+  }
+
+  /**
+   * Leaves no dead card. Another device may have deleted its attachment, or, while the note was moving
+   * to a new meeting, edited it back into the old one.
+   */
+  private async claimShownAttachments(meetingId: string): Promise<void> {
+    const shownIds = await this.attachmentsShownIn(meetingId);
+    if (shownIds.length === 0) return;
+    const live = new Set(
+      (await this.batch.childrenOf(meetingId, ['Attachment'], 'live')).map(({ id }) => id),
+    );
+    const missingIds = shownIds.filter((id) => !live.has(id) && recordIdSchema.safeParse(id).success);
+    for (const id of missingIds.slice(0, MEETING_MAX_ATTACHMENTS)) {
+      const file = await this.batch.get('Attachment', id);
+      if (!file) continue;
+      const staysPut =
+        file.meetingId === meetingId
+          ? file.deletedWithMeeting
+          : !file.deleted && (await this.attachmentsShownIn(file.meetingId)).includes(id);
+      if (!staysPut) await this.batch.amend('Attachment', file, { ...RESTORED_FILE, meetingId });
     }
   }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '../../../../server/src/durations';
 import { startTestServer } from '../../../../server/tests/support/testServer';
 import { SimulatedDevice } from './device';
 import { EDITS, reloadEditor } from './edits';
@@ -6,7 +7,7 @@ import { createRandom } from './random';
 import { findFaults } from './verdict';
 
 const STEPS = 70;
-const YEAR_MS = 365 * 24 * 60 * 60_000;
+const YEAR_MS = 365 * DAY_MS;
 const EDIT_WEIGHTS = Object.fromEntries(Object.entries(EDITS).map(([name, [weight]]) => [name, weight]));
 const STEP_WEIGHTS = {
   edit: 110,
@@ -65,6 +66,8 @@ export async function startSimulation(tamper = (api) => api) {
       // After a restore to before the sign-up, the account has to be made again.
       signIn: () => (signingIn = signingIn.then(() => first.signIn(email).catch(() => first.signUp(email)))),
     };
+    // A day for each run, as one address may sign up only so often.
+    first.clock.aheadMs += DAY_MS;
     await first.restoreFrom(emptyBackup);
     let backup = emptyBackup;
 
