@@ -22,10 +22,11 @@ function findDueFiles(db: Db, now: number, only?: FileKey): Promise<FileKey[]> {
     .select(['userId', 'recordId'])
     .where('storedAt', '<=', cutoff)
     .where((is) => is.and({ userId: only?.userId, recordId: only?.recordId }))
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('records')
+    .where((is) =>
+      is.not(
+        is.exists(
+          is
+            .selectFrom('records')
             .select('id')
             .whereRef('records.userId', '=', 'files.userId')
             .where('entity', 'in', FILE_ENTITIES)
