@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { buildEditorBundle } from './editorBundle';
 import { exportWithExpo } from './expoExport';
 import { inProject } from './paths';
-import { buildServer } from './server';
+import { bundleServer } from './server';
 import { buildWeb } from './web';
 
 interface Target {
@@ -17,7 +17,7 @@ const COMMON_INPUTS = ['package-lock.json', 'scripts/build', 'shared/src'];
 const APP_INPUTS = ['mobile/src', 'mobile/index.ts', 'mobile/app.json', 'mobile/assets'];
 
 const TARGETS: Record<string, Target> = {
-  server: { inputs: ['server/src'], output: 'dist/server', build: buildServer },
+  server: { inputs: ['server/src'], output: 'dist/server', build: bundleServer },
   editor: { inputs: ['mobile/src'], output: 'mobile/src/editor/generated', build: buildEditorBundle },
   web: { inputs: [...APP_INPUTS, 'mobile/web', 'mobile/public'], output: 'dist/web', build: buildWeb },
   phones: {

@@ -25,5 +25,3 @@ export async function bundleServer(outdir = join(ROOT, 'dist/server')): Promise<
     logLevel: 'warning',
   });
 }
-
-export { bundleServer as buildServer };
