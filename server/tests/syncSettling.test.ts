@@ -91,12 +91,13 @@ describe('a delete against an edit', () => {
   });
 });
 
-test('an attachment follows the one note that shows it', async () => {
+test('an attachment follows the note that shows it, and a second note loses its card', async () => {
   const moved = newMeeting({ subjectId: subject.id });
   const card = `<div data-type="pdf" data-attachment-id="${pdf.id}"></div>`;
   await push(account, opOf('Meeting', moved), noteOp(moved.id, card));
   await push(account, deletion('Attachment', pdf));
-  await push(account, typed(2, card));
+  const [{ record: original }] = await push(account, typed(2, card));
+  expect(original.contentHtml).toBe('<p data-stamp="a:2">text 2</p>');
   expect((await pullAll(account))[pdf.id]).toMatchObject({ meetingId: moved.id, deleted: false });
 });
 

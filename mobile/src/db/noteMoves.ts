@@ -1,5 +1,5 @@
 import { MEETING_TITLE_MAX_CHARS } from '@class-notes/shared/limits';
-import { attachmentIdsIn, parseBlocks, stampedHtmlOf } from '@class-notes/shared/notes/blocks';
+import { attachmentIdsIn, parseBlocks, stampedHtmlOf, withoutCards } from '@class-notes/shared/notes/blocks';
 import { CONFLICTED_COPY_LABEL } from '@class-notes/shared/notes/merge';
 import { noteIdFor } from '@class-notes/shared/notes/note';
 import type { Meeting, Note } from '@class-notes/shared/records';
@@ -34,9 +34,7 @@ export async function followMoves(sql: Sql, place: NotePlace): Promise<NotePlace
 export async function rehomeNote(sql: Sql, note: Note, meetingId: string): Promise<Note> {
   const moved = await selectRecords(sql, 'Attachment', 'meetingId = ?', [meetingId]);
   const movedIds = new Set(moved.map(({ id }) => id));
-  const blocks = parseBlocks(note.contentHtml).filter(
-    ({ text, attachmentIds }) => text !== '' || attachmentIds.every((id) => movedIds.has(id)),
-  );
+  const blocks = withoutCards(parseBlocks(note.contentHtml), (id) => !movedIds.has(id));
   return { ...note, id: noteIdFor(meetingId), meetingId, version: 0, contentHtml: stampedHtmlOf(blocks) };
 }
 

@@ -5,6 +5,7 @@ import {
   parseBlocks,
   stampedHtmlOf,
   textOf,
+  withoutCards,
   type Block,
 } from '@class-notes/shared/notes/blocks';
 import { covers, savesBy, WRITER_ID_CHARS } from '@class-notes/shared/notes/clock';
@@ -166,7 +167,7 @@ export function setAttachmentDeleted(library: Library, id: string, deleted: bool
     await commitEdit(tx, 'Attachment', { ...attachment, deleted, deletedWithMeeting: false });
     if (!deleted) return;
     await rewriteNote(tx, attachment.meetingId, (blocks) =>
-      bareHtmlOf(blocks.filter(({ text, attachmentIds }) => text !== '' || !attachmentIds.includes(id))),
+      bareHtmlOf(withoutCards(blocks, (shownId) => shownId === id)),
     );
   });
 }

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { MEETING_MAX_ATTACHMENTS, SUBJECT_NAME_MAX_CHARS } from '@class-notes/shared/limits';
-import { attachmentIdsIn } from '@class-notes/shared/notes/blocks';
+import { attachmentIdsIn, parseBlocks, stampedHtmlOf, withoutCards } from '@class-notes/shared/notes/blocks';
+import { WRITER_ID_CHARS } from '@class-notes/shared/notes/clock';
 import { holdsUnseenText } from '@class-notes/shared/notes/merge';
 import { noteIdFor } from '@class-notes/shared/notes/note';
 import { recordIdSchema, type Entity, type Meeting, type Subject } from '@class-notes/shared/records';
@@ -79,7 +81,7 @@ export class Settlement {
 
   /**
    * Leaves no dead card. Another device may have deleted its attachment, or, while the note was moving
-   * to a new meeting, edited it back into the old one.
+   * to a new meeting, edited it back into the old one. If two notes show it, its own meeting keeps it.
    */
   private async claimShownAttachments(meetingId: string): Promise<void> {
     const shownIds = await this.attachmentsShownIn(meetingId);
@@ -88,15 +90,31 @@ export class Settlement {
       (await this.batch.childrenOf(meetingId, ['Attachment'], 'live')).map(({ id }) => id),
     );
     const missingIds = shownIds.filter((id) => !live.has(id) && recordIdSchema.safeParse(id).success);
+    const surplusIds = new Set<string>();
     for (const id of missingIds.slice(0, MEETING_MAX_ATTACHMENTS)) {
       const file = await this.batch.get('Attachment', id);
       if (!file) continue;
-      const staysPut =
-        file.meetingId === meetingId
-          ? file.deletedWithMeeting
-          : !file.deleted && (await this.attachmentsShownIn(file.meetingId)).includes(id);
-      if (!staysPut) await this.batch.amend('Attachment', file, { ...RESTORED_FILE, meetingId });
+      const isOwn = file.meetingId === meetingId;
+      if (isOwn && file.deletedWithMeeting) continue;
+      const isShownAtHome =
+        !isOwn && !file.deleted && (await this.attachmentsShownIn(file.meetingId)).includes(id);
+      if (isShownAtHome) surplusIds.add(id);
+      else await this.batch.amend('Attachment', file, { ...RESTORED_FILE, meetingId });
     }
+    if (surplusIds.size > 0) await this.dropCards(meetingId, surplusIds);
+  }
+
+  private async dropCards(meetingId: string, attachmentIds: Set<string>): Promise<void> {
+    const note = (await this.batch.get('Note', noteIdFor(meetingId)))!;
+    const blocks = parseBlocks(note.contentHtml);
+    const kept = withoutCards(blocks, (id) => attachmentIds.has(id));
+    if (kept.length === blocks.length) return;
+    const clock = { ...note.clock, [randomUUID().slice(-WRITER_ID_CHARS)]: 1 };
+    await this.batch.amend('Note', note, {
+      contentHtml: stampedHtmlOf(kept),
+      clock,
+      version: note.version + 1,
+    });
   }
 
   private async settleSubject(id: string): Promise<void> {

@@ -138,6 +138,10 @@ export const attachmentsOf = (blocks: Block[]): string[] => [
   ...new Set(blocks.flatMap(({ attachmentIds }) => attachmentIds)),
 ];
 
+/** Drops the cards and images of some attachments. A block that also holds text stays. */
+export const withoutCards = (blocks: Block[], isGone: (attachmentId: string) => boolean): Block[] =>
+  blocks.filter(({ text, attachmentIds }) => text !== '' || !attachmentIds.some(isGone));
+
 /** One line for each paragraph, heading or list item. */
 export const plainTextOf = (html: string): string => textOf(parseBlocks(html));
 
