@@ -1,4 +1,4 @@
-import { FILE_MAX_BYTES } from '@class-notes/shared/limits';
+import { FILE_MAX_BYTES, MEGABYTE } from '@class-notes/shared/limits';
 import { writeFile } from 'node:fs/promises';
 import { makePdf, numberedPages } from '../../server/tests/support/makePdf';
 import { expect, test } from '../fixtures';
@@ -103,5 +103,25 @@ test(
     await app.byId('pdf-close').click();
     await expect(app.byId('pdf-viewer')).toHaveCount(0);
     await expect.poll(() => page.workers().filter((worker) => worker.url().includes('pdfjs'))).toEqual([]);
+  },
+);
+
+test(
+  'a full disk refuses a file by name, and takes it once there is room',
+  { tag: '@phone' },
+  async ({ app, page, server }) => {
+    const atlas = file('Atlas.pdf', await makePdf(['Atlas'], { sizeBytes: 4 * MEGABYTE }));
+    await app.startMeeting();
+    const devTools = await page.context().newCDPSession(page);
+    const { usage } = await devTools.send('Storage.getUsageAndQuota', { origin: server.url });
+    await devTools.send('Storage.overrideQuotaForOrigin', {
+      origin: server.url,
+      quotaSize: usage + 2 * MEGABYTE,
+    });
+    await pick(app, atlas);
+    await expect(app.byId('toast')).toContainText('“Atlas.pdf” was not imported. There is no space left');
+    await devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url });
+    await pick(app, atlas);
+    await expect(app.byId('pdf-card-state')).toHaveText(['Searchable']);
   },
 );

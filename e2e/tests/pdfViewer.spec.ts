@@ -15,7 +15,9 @@ const LECTURE = numberedPages(30, {
 });
 
 test('goes to a page, remembers it, and zooms', async ({ app, page, viewer, other }) => {
-  const id = await other.addPdf(await makePdf(LECTURE));
+  // The viewer lays pages out at the size of the first until it has read them.
+  const smallCover = (pdf) => pdf.getPage(0).setSize(400, 300);
+  const id = await other.addPdf(await makePdf(LECTURE, { edit: smallCover }));
   await page.goto(`/pdfs/${id}?page=7`);
   await viewer.expectPage(7);
   await viewer.scrollToPage(9);
@@ -30,6 +32,9 @@ test('goes to a page, remembers it, and zooms', async ({ app, page, viewer, othe
   await viewer.expectPage(17);
   await page.reload();
   await viewer.expectPage(17);
+  await viewer.goToPage(30);
+  await viewer.expectPage(30);
+  await viewer.goToPage(17);
 
   const fitted = await viewer.pageWidth(17);
   expect(fitted).toBeLessThanOrEqual(page.viewportSize().width);

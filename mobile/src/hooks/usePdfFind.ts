@@ -74,7 +74,7 @@ export function usePdfFind(
     if (match) surface.current?.showMatch(match);
   }, [answer, surface]);
 
-  const { found = null, index = 0 } = (request && answer) ?? {};
+  const { found = null, index = 0 } = (request?.typed && answer) || {};
   return {
     found,
     index,

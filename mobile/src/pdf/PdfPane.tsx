@@ -46,9 +46,12 @@ function OnePdf({
   const pane = useRef<View>(null);
   const query = useAttachment(attachmentId);
   const { sharePdf } = usePdfActions();
-  const [findRequest, setFindRequest] = useState<FindRequest | null>(
-    find ? { typed: find, isFromSearch: true } : null,
-  );
+  const [findRequest, setFindRequest] = useState<FindRequest | null>(null);
+  const [lastFind, setLastFind] = useState<string>();
+  if (find !== lastFind) {
+    setLastFind(find);
+    if (find) setFindRequest({ typed: find, isFromSearch: true });
+  }
   // A page number may come from a link that someone typed.
   const wanted = useMemo(
     () => (page && page >= 1 ? { page: Math.floor(page), jumpKey } : null),

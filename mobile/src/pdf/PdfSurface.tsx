@@ -1,13 +1,14 @@
 import { useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 import type { SurfaceProps } from './surface.types';
-import { ZOOM_MAX, ZOOM_MIN } from './zoom';
+import { clampZoom, ZOOM_MAX, ZOOM_MIN } from './zoom';
 
 /** Whether the surface can read a PDF's text by itself. */
 export const READS_TEXT: boolean = false;
 
 const FIT_WIDTH = 0;
+const UNSEEN_ZOOM = 0.001;
 /** Other schemes could start any app on the phone. */
 const OPENABLE_LINK = /^(https?|mailto|tel):/i;
 
@@ -23,7 +24,7 @@ function openLink(url: string): void {
 export function PdfSurface({ ref, label, events, ...opening }: SurfaceProps): ReactElement {
   const pdf = useRef<PdfRef>(null);
   const [{ source, password, startPage }] = useState(opening);
-  const [shown, setShown] = useState({ page: startPage, scale: 1, generation: 0 });
+  const [shown, setShown] = useState({ page: startPage, scale: 1 });
   const currentPage = useRef<number | null>(null);
 
   useImperativeHandle(ref, () => {
@@ -40,8 +41,8 @@ export function PdfSurface({ ref, label, events, ...opening }: SurfaceProps): Re
       },
       setZoom(scale) {
         const page = currentPage.current ?? startPage;
-        // After a pinch the prop may already hold this scale, and only a new view would apply it.
-        setShown((last) => ({ page, scale, generation: last.generation + Number(last.scale === scale) }));
+        // After a pinch the prop may already hold this scale, and only a change is applied.
+        setShown((last) => ({ page, scale: last.scale === scale ? scale + UNSEEN_ZOOM : scale }));
         events.onZoom(scale);
       },
       focus: () => undefined,
@@ -51,7 +52,6 @@ export function PdfSurface({ ref, label, events, ...opening }: SurfaceProps): Re
   const pages = useMemo(
     () => (
       <Pdf
-        key={shown.generation}
         ref={pdf}
         source={{ uri: source as string }}
         password={password}
@@ -74,7 +74,7 @@ export function PdfSurface({ ref, label, events, ...opening }: SurfaceProps): Re
           currentPage.current = page;
           events.onPage(page);
         }}
-        onScaleChanged={(scale) => events.onZoom(scale)}
+        onScaleChanged={(scale) => events.onZoom(clampZoom(scale))}
         onError={({ message }) =>
           events.onFailure(/password required/i.test(message) ? 'password' : 'damaged')
         }
@@ -93,7 +93,7 @@ export function PdfSurface({ ref, label, events, ...opening }: SurfaceProps): Re
 
   // When its size changes, the iOS view goes back to the page of the last jump.
   function keepPage(): void {
-    if (currentPage.current !== null) pdf.current?.setPage(currentPage.current);
+    if (Platform.OS === 'ios' && currentPage.current !== null) pdf.current?.setPage(currentPage.current);
   }
 
   return (

@@ -8,5 +8,10 @@ export async function shareFile(file: SharedFile): Promise<void> {
   const copy = temporaryFile(file.name);
   if ('text' in file) copy.write(file.text);
   else await new File(file.source as string).copy(copy);
-  await shareAsync(copy.uri, { mimeType: file.mimeType, dialogTitle: file.name });
+  try {
+    await shareAsync(copy.uri, { mimeType: file.mimeType, dialogTitle: file.name });
+  } catch (error) {
+    // A second tap finds Android's sheet already opening.
+    if ((error as { code?: string }).code !== 'ERR_SHARING_IN_PROGRESS') throw error;
+  }
 }

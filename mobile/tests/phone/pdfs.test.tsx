@@ -122,8 +122,11 @@ test('each file succeeds or fails alone, and is shared under its own name', asyn
     { name: 'Übung a%20b.pdf', bytes: await makePdf(['Third']) },
   ];
   const tooLarge = Buffer.alloc(FILE_MAX_BYTES.pdf + 1, '%PDF-');
-  documentPicker.willNeverAnswer();
+  const cancel = documentPicker.willStayOpen();
   await tap('import-pdf');
+  await tap('import-pdf');
+  await screen.findByText('The file picker is already open.');
+  cancel();
   await importPdfs({ name: 'slides.pdf', bytes: '<html>' }, { name: 'atlas.pdf', bytes: tooLarge }, ...good);
   await screen.findByText('“slides.pdf” was not imported. It is not a PDF.');
   await screen.findByText('“atlas.pdf” was not imported. It is 50.1 MB, and the limit is 50 MB.');

@@ -1,11 +1,12 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { PDFPageView, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import type { PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import type { FindResult, PdfMatch } from '../find';
 import type { SurfaceEvents, SurfaceHandle } from '../surface.types';
 import { addFormValues } from './formValues';
 import { createHighlights } from './highlights';
 import { asSearchText } from './layerMatches';
 import { pdfjsUrl } from './loadPdfjs';
+import { applySizes, readAround, viewOf } from './pageSizes';
 import { controlZoom } from './pageZoom';
 import type { Pdfjs } from './pdfjsEntry';
 import { watchSelection } from './selection';
@@ -109,32 +110,39 @@ export async function showDocument(pdfjs: Pdfjs, options: ViewOptions): Promise<
   const { container, events, signal } = options;
   const pdf = await openDocument(pdfjs, options);
   const startPage = Math.min(options.startPage, pdf.numPages);
-  // The viewer lays all pages out at the first one's size until it has read them.
-  const [, opened] = await Promise.all([pdf.getPage(1), pdf.getPage(startPage).catch(() => pdf.getPage(1))]);
+  // The viewer would wait for ever for a first page that is damaged.
+  const [, nearby] = await Promise.all([pdf.getPage(1), readAround(pdf, startPage)]);
   signal.throwIfAborted();
   const viewer = createViewer(pdfjs, pdf, options);
-  const pageView = (page: number): PDFPageView => viewer.getPageView(page - 1) as PDFPageView;
   const highlights = createHighlights();
   let awaitedMatch: PdfMatch | null = null;
+  let lastJump = startPage;
 
-  function goToPage(page: number): void {
+  function scrollToPage(page: number): void {
     const { scrollLeft } = container;
-    awaitedMatch = null;
     viewer.currentPageNumber = page;
     container.scrollLeft = scrollLeft;
+  }
+
+  function goToPage(page: number): void {
+    [awaitedMatch, lastJump] = [null, page];
+    scrollToPage(page);
+    void readAround(pdf, page).then((pages) => {
+      if (!signal.aborted && page === lastJump && applySizes(viewer, pages)) scrollToPage(page);
+    });
   }
 
   /** False until the match's page has been drawn. */
   function revealMatch(match: PdfMatch): boolean {
     const range = highlights.setCurrent(match);
     if (range === undefined) return false;
-    if (range) scrollToRange(range, pageView(match.onPage.page).div, container);
+    if (range) scrollToRange(range, viewOf(viewer, match.onPage.page).div, container);
     events.onMatchMarked(match, range !== null);
     return true;
   }
 
   async function markLayer(page: number): Promise<void> {
-    const layer = pageView(page).textLayer?.div;
+    const layer = viewOf(viewer, page).textLayer?.div;
     if (!layer) return;
     await addFormValues(await pdf.getPage(page), layer);
     highlights.addLayer(page, layer);
@@ -151,9 +159,9 @@ export async function showDocument(pdfjs: Pdfjs, options: ViewOptions): Promise<
   // Inside this event nothing has been drawn yet, so the start page is the first to be.
   const setZoom = await new Promise<(zoom: number) => void>((resolve) =>
     viewer.eventBus.on('pagesinit', () => {
-      pageView(opened.pageNumber).setPdfPage(opened);
+      applySizes(viewer, nearby);
       viewer.scrollPageIntoView({ pageNumber: startPage });
-      resolve(controlZoom(viewer, pageView(opened.pageNumber), (zoom) => events.onZoom(zoom), signal));
+      resolve(controlZoom(viewer, viewOf(viewer, startPage), (zoom) => events.onZoom(zoom), signal));
     }),
   );
   viewer.eventBus.on('pagechanging', ({ pageNumber }: PageEvent) => events.onPage(pageNumber));

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { disk } from '../fileSystem/disk';
 
 const answers = [];
+let isOpen = false;
 
 /** Sets what the user does in the picker, the next time that it opens. */
 export const documentPicker = {
@@ -16,7 +17,19 @@ export const documentPicker = {
       })),
     }));
   },
-  willNeverAnswer: () => void answers.push(() => new Promise(() => undefined)),
+  /** Gives the call that cancels it. */
+  willStayOpen() {
+    let cancel;
+    const cancelled = new Promise((resolve) => (cancel = resolve));
+    answers.push(() => cancelled);
+    return () => cancel();
+  },
 };
 
-export const getDocumentAsync = async () => answers.shift()?.() ?? { canceled: true, assets: null };
+export async function getDocumentAsync() {
+  if (isOpen) throw Object.assign(new Error('Picking in progress'), { code: 'ERR_PICKING_IN_PROGRESS' });
+  isOpen = true;
+  const answer = await answers.shift()?.();
+  isOpen = false;
+  return answer ?? { canceled: true, assets: null };
+}
