@@ -73,9 +73,14 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     listener.onStatus(status);
   }
 
+  function cancelNextPull(): void {
+    stopTimer?.();
+    stopTimer = undefined;
+  }
+
   function halt(): void {
     stopper.abort();
-    stopTimer?.();
+    cancelNextPull();
     unsubscribe();
   }
 
@@ -99,10 +104,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     }
     const delayMs = awaitedTexts.size > 0 ? intervalMs : IDLE_INTERVAL_MS;
     intervalMs = Math.min(Math.round(intervalMs * 1.5), IDLE_INTERVAL_MS);
-    if (delayMs < IDLE_INTERVAL_MS) stopTimer?.();
-    else if (stopTimer) return;
-    stopTimer = undefined;
-    if (!isOnline() || !conditions?.inFront) return;
+    if (delayMs < IDLE_INTERVAL_MS) cancelNextPull();
+    if (stopTimer || !isOnline() || !conditions?.inFront) return;
     stopTimer = timers.after(delayMs, () => {
       stopTimer = undefined;
       void requestRound(true);
@@ -149,7 +152,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       const woke = (next.online && !conditions?.online) || (next.inFront && !conditions?.inFront);
       conditions = next;
       if (!next.online) setStatus({ reachable: false });
-      if (!next.online || !next.inFront) stopTimer = void stopTimer?.();
+      if (!next.online || !next.inFront) cancelNextPull();
       if (woke) void requestRound(true);
     },
     syncNow: () => requestRound(true),

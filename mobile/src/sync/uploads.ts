@@ -54,8 +54,8 @@ export function createUploadQueue(context: SyncContext, host: UploadHost): Uploa
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       // Time offline counts no failure, and neither does a sign-in that has run out.
-      if (error.status === null || error.status === 401 || error.code === 'not-ours')
-        await host.checkConnection();
+      const mayBeCutOff = error.status === null || error.status === 401 || error.code === 'not-ours';
+      if (mayBeCutOff) await host.checkConnection();
       const counts = host.isConnected() && host.countOutages() === outagesBefore;
       const failure = { message: error.message, refused: isRefusal(error) };
       await library.write((tx) =>
@@ -87,8 +87,10 @@ export function createUploadQueue(context: SyncContext, host: UploadHost): Uploa
     for (const upload of waiting) {
       if (!host.isConnected() || active.size === PARALLEL_UPLOADS) return;
       if (busy.has(upload.id)) continue;
-      if (!upload.isDue)
-        return void (stopTimer = timers.after(upload.nextAttemptAt - library.now(), advance));
+      if (!upload.isDue) {
+        stopTimer = timers.after(upload.nextAttemptAt - library.now(), advance);
+        return;
+      }
       start(upload);
     }
   }
