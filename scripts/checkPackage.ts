@@ -61,7 +61,7 @@ async function checkInstall(folder: string, source: string, reuseSqlite: boolean
     server.kill();
     await exit;
   }
-  output('restore', 'copy');
+  assert.match(output('restore', '--replace', 'copy'), /Restored 1 account/);
   console.log(`The package works when installed from ${source}`);
 }
 
