@@ -73,17 +73,17 @@ test(
   { tag: '@desktop' },
   async ({ app, page, meeting, other }) => {
     // Each ampersand takes five bytes of HTML, which keeps the text short to lay out.
-    const filler = `<p>${'&amp;'.repeat(60)}</p>`.repeat((0.5 * NOTE_MAX_BYTES) / 300);
-    await other.rewrite((html) => `${html}<p>theirs</p>${filler}`);
+    const half = (word) => `<p>${word} ${'&amp;'.repeat(100)} ${word}</p>`.repeat(NOTE_MAX_BYTES / 1000);
+    await page.context().setOffline(true);
+    await other.rewrite((html) => html + half('theirs'));
     await meeting.type('\n');
-    await meeting.paste({ 'text/html': `${filler}<p>mine</p>` });
-    await app.comeToFront();
+    await meeting.paste({ 'text/html': half('mine') });
+    await page.context().setOffline(false);
 
     await expect(page.getByRole('heading', { name: 'Meeting 1 (Conflicted copy)' })).toBeVisible();
     await expect(meeting.editor).toContainText('mine');
     await meeting.type(' end');
     await meeting.expectBadge('Synced');
-    await page.reload();
     await expect(meeting.editor).toContainText('mine end');
     await page.goto(`/meetings/${other.meeting.id}`);
     await expect(meeting.editor).toContainText('theirs');

@@ -25,7 +25,7 @@ export function SyncBadge({ note }: { note: NoteController }): ReactElement {
   const { icon: Icon, tone } = LOOKS[state];
   return (
     <View testID="sync-badge" style={styles.badge}>
-      <Icon aria-hidden size={16} color={usePalette()[tone]} />
+      <Icon aria-hidden size={14} color={usePalette()[tone]} />
       <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.5}>
         {t(`badge.${state}`)}
       </AppText>
@@ -34,5 +34,5 @@ export function SyncBadge({ note }: { note: NoteController }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

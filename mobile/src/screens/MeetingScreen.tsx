@@ -32,19 +32,13 @@ function OneMeeting(props: RouteProps<'Meeting'>): ReactElement {
   const addMeeting = (): void => props.navigation.navigate('MeetingForm', { subjectId: subject?.id });
   useShortcut('n', addMeeting, useIsFocused() && Boolean(subject));
 
-  const actions = meeting && (
-    <>
-      {noteQuery.data && <SyncBadge note={noteQuery.data} />}
-      <MeetingActions meeting={meeting} onRecordings={() => setPlayer({})} />
-    </>
-  );
-
   return (
     <Screen
       testID="meeting-screen"
       title={meeting?.title ?? t('common.appName')}
       subtitle={meeting ? [subject?.name, formatMeetingTime(meeting)].filter(Boolean).join(' · ') : undefined}
-      actions={actions}
+      status={meeting && noteQuery.data && <SyncBadge note={noteQuery.data} />}
+      actions={meeting && <MeetingActions meeting={meeting} onRecordings={() => setPlayer({})} />}
       maxWidth="100%"
     >
       <Loaded query={meetingQuery}>

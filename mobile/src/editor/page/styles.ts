@@ -14,6 +14,9 @@ export const PAGE_STYLES = `
 .note-sheet { max-width: 792px; min-height: 100%; margin: 0 auto; padding: 16px 16px 96px; cursor: text; }
 .note-text { position: relative; outline: none; caret-color: var(--accent); }
 .note-text:has(.note-clock) { padding-right: 32px; }
+/* A layer for each block lets the browser reuse the paint of those that a keystroke leaves alone. */
+.note-text > :is(p, h1, h2, ul, ol, blockquote) { position: relative; }
+.note-text > :is(ul, ol, blockquote) .note-clock { right: -44px; }
 .note-text :is(p, h1, h2, h3, h4, h5, h6) { margin: 0 0 0.5em; unicode-bidi: plaintext; }
 .note-text :is(h1, h2, h3, h4, h5, h6) { font-size: 1em; font-weight: 600; line-height: 1.3; margin-bottom: 8px; }
 .note-text h1 { font-size: 1.375em; padding-top: 4px; }
