@@ -14,7 +14,7 @@ async function prepare(file: IncomingFile): Promise<PreparedPhoto> {
   try {
     return await photos.prepare(file);
   } catch (error) {
-    throw isDiskFull(error) ? error : new Refusal('unreadableImage');
+    throw error instanceof Refusal || isDiskFull(error) ? error : new Refusal('unreadableImage');
   } finally {
     // The original may say where it was taken.
     photos.discard(file.source);

@@ -1,6 +1,7 @@
 import { IMAGE_MAX_SIDE_PX } from '@class-notes/shared/limits';
+import { wrap } from 'comlink';
 import type { IncomingFile } from '../db/fileStore';
-import { fittedSize, JPEG_QUALITY } from '../photos/imageFiles';
+import { Refusal } from '../db/refusal';
 import { closeMediaStream, openMediaStream } from './mediaStream.web';
 import type { Photos, PreparedPhoto, Webcam } from './photos.types';
 
@@ -31,24 +32,15 @@ async function openCamera(): Promise<IncomingFile[] | Webcam> {
   return { stream, close: () => closeMediaStream(stream) };
 }
 
+// Scaling a camera's photo would hold up typing. The worker starts with the app, while there is a network.
+const thread = new Worker(new URL('../photos/photoWorker.web', window.location.href));
+const redraw = wrap<(image: Blob) => Promise<Blob>>(thread);
+const loadFailure = new Promise<null>((resolve) => (thread.onerror = () => resolve(null)));
+
 async function prepare({ source }: IncomingFile): Promise<PreparedPhoto> {
-  const upright = await createImageBitmap(source as Blob);
-  try {
-    const { width, height } = fittedSize(upright);
-    const canvas = new OffscreenCanvas(width, height);
-    const context = canvas.getContext('2d')!;
-    // JPEG has no transparency, and would show the clear parts of a diagram as black.
-    context.fillStyle = 'white';
-    context.fillRect(0, 0, width, height);
-    context.imageSmoothingQuality = 'high';
-    context.drawImage(upright, 0, 0, width, height);
-    return {
-      source: await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }),
-      format: 'jpeg',
-    };
-  } finally {
-    upright.close();
-  }
+  const jpeg = await Promise.race([redraw(source as Blob), loadFailure]);
+  if (!jpeg) throw new Refusal('appNotLoaded');
+  return { source: jpeg, format: 'jpeg' };
 }
 
 export const photos: Photos = {
