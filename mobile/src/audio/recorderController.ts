@@ -112,7 +112,7 @@ export function createRecorderController(
     let partCount = 0;
     const capture = await recorder.startCapture({
       onPartOpened: (path) => noteOpenPart(library, draft.id, path),
-      onPart: (part) => storePart(library, draft.id, partCount++, part),
+      onPart: (part, repeated) => storePart(library, draft.id, { index: partCount++, repeated }, part),
       onInterrupted: () => void takeTurnFor(draft.id, (current) => pause(current, 'interrupted')),
       onFailed: (error) => void takeTurnFor(draft.id, (current) => end(current, 'saved', error)),
     });

@@ -55,12 +55,41 @@ export function noteOpenPart(library: Library, draftId: string, path: string): P
   );
 }
 
-export function storePart(library: Library, draftId: string, index: number, part: FileSource): Promise<void> {
-  return library.files.adopt(partPrefix(draftId) + String(index).padStart(6, '0'), part);
+function partId(draftId: string, first: number, last: number): string {
+  return partPrefix(draftId) + [first, last].map((index) => String(index).padStart(6, '0')).join('-');
+}
+
+/** A part that repeats the audio of the `repeated` parts before it takes their place. */
+export async function storePart(
+  library: Library,
+  draftId: string,
+  { index, repeated = 0 }: { index: number; repeated?: number },
+  part: FileSource,
+): Promise<void> {
+  await library.files.adopt(partId(draftId, index - repeated, index), part);
+  for (let earlier = index - repeated; earlier < index; earlier++) {
+    await library.files.remove(partId(draftId, earlier, earlier));
+  }
 }
 
 async function listParts(library: Library, draftId: string): Promise<string[]> {
-  return (await library.files.list()).filter((id) => id.startsWith(partPrefix(draftId))).sort();
+  return (await library.files.list()).filter((id) => id.startsWith(partPrefix(draftId)));
+}
+
+/** The parts in order, without those that a crash left beside the part that took their place. */
+async function listDistinctParts(library: Library, draftId: string): Promise<string[]> {
+  const spans = (await listParts(library, draftId)).map((id) => {
+    const [first = 0, last = 0] = id.split('-').slice(-2).map(Number);
+    return { id, first, last };
+  });
+  const distinct: string[] = [];
+  let next = 0;
+  for (const { id, first, last } of spans.sort((a, b) => a.first - b.first || b.last - a.last)) {
+    if (first < next) continue;
+    distinct.push(id);
+    next = last + 1;
+  }
+  return distinct;
 }
 
 async function saveRecording(library: Library, draftId: string, joiner: PartJoiner): Promise<boolean> {
@@ -70,9 +99,12 @@ async function saveRecording(library: Library, draftId: string, joiner: PartJoin
   if (!draft) return false;
   const { openPartPath, ...fields } = draft;
   const openPart = openPartPath && joiner.findOpenPart(openPartPath);
-  if (openPart) await storePart(library, draftId, (await listParts(library, draftId)).length, openPart);
+  if (openPart)
+    await storePart(library, draftId, { index: (await listParts(library, draftId)).length }, openPart);
 
-  const parts = await Promise.all((await listParts(library, draftId)).map((id) => library.files.open(id)));
+  const parts = await Promise.all(
+    (await listDistinctParts(library, draftId)).map((id) => library.files.open(id)),
+  );
   const audio = parts.length > 0 && (await joiner.joinParts(parts));
   if (!audio) return false;
   const { sizeBytes } = await library.files.inspect(audio.source, 0);

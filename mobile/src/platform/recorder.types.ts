@@ -4,8 +4,8 @@ import type { PartJoiner } from '../db/recordingDrafts';
 export interface CaptureListener {
   /** Phones only: the recorder is about to write to this file. */
   onPartOpened(path: string): Promise<void>;
-  /** The next stretch of audio. Calls never overlap. */
-  onPart(part: FileSource): Promise<void>;
+  /** The next stretch of audio, which may begin by repeating that many parts. Calls never overlap. */
+  onPart(part: FileSource, repeated?: number): Promise<void>;
   /** A call or the background has taken the microphone. The listener should pause. */
   onInterrupted(): void;
   /** Recording cannot go on. The listener should stop. */

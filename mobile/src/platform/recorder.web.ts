@@ -4,6 +4,8 @@ import type { Capture, CaptureListener, Recorder } from './recorder.types';
 
 /** The most that closing the tab can lose. */
 const PART_MS = 1000;
+/** Each minute's parts are stored again as one, or Stop would have thousands of files to open. */
+const PARTS_PER_FILE = 60;
 
 /** Every platform plays AAC. 96 kbit/s is the least that the encoder in Windows takes. */
 const AAC = { mimeType: 'audio/mp4;codecs=mp4a.40.2', audioBitsPerSecond: 96_000 };
@@ -45,11 +47,14 @@ function record(stream: MediaStream, listener: CaptureListener): Capture {
   const native = new MediaRecorder(stream, MediaRecorder.isTypeSupported(AAC.mimeType) ? AAC : OPUS);
   const microphone = stream.getAudioTracks()[0]!;
   const stopped = new Promise((resolve) => native.addEventListener('stop', resolve));
+  const minute: Blob[] = [];
   // After one failed write the rest are skipped, because a stream with a hole in it cannot be read.
   let written = Promise.resolve();
   native.ondataavailable = ({ data }) => {
     if (data.size === 0) return;
-    written = written.then(() => listener.onPart(data));
+    minute.push(data);
+    const parts = minute.length === PARTS_PER_FILE ? minute.splice(0) : [data];
+    written = written.then(() => listener.onPart(new Blob(parts), parts.length - 1));
     written.catch((error) => listener.onFailed(error));
   };
   native.onstop = () => listener.onFailed(new Refusal('microphoneLost'));

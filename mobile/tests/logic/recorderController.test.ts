@@ -31,7 +31,8 @@ function launch(library) {
       await listener.onPart(new Blob([letter])).catch(listener.onFailed);
     }
   }
-  return { controller, recorder, notices, speak };
+  const repeat = (letters) => listener.onPart(new Blob([letters]), letters.length - 1);
+  return { controller, recorder, notices, speak, repeat };
 }
 
 async function setUp() {
@@ -61,6 +62,22 @@ test('a stop saves the parts in order under the id that the marks carry, and lea
   expect(await saved()).toEqual(['Recording 1: abcdefghijkl']);
   expect(await library.files.list()).toEqual([mark.recordingId]);
   expect(await library.read(listRecordingDrafts)).toEqual([]);
+});
+
+test('a part that repeats earlier ones takes their place, even if a crash leaves some of them', async () => {
+  const { library, meeting, controller, speak, repeat, saved } = await setUp();
+  await controller.start(meeting.id, titleOf);
+  await speak('ab');
+  await repeat('abc');
+  expect(await library.files.list()).toHaveLength(1);
+  await speak('de');
+  vi.spyOn(library.files, 'remove').mockResolvedValueOnce().mockResolvedValueOnce();
+  await repeat('def');
+  await speak('g');
+  await controller.stop();
+
+  expect(await saved()).toEqual(['Recording 1: abcdefg']);
+  expect(await library.files.list()).toHaveLength(1);
 });
 
 test('there is no mark while paused, or for another meeting', async () => {
