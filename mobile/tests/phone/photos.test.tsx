@@ -10,9 +10,8 @@ import { imagePicker } from './natives/expo-image-picker';
 /** The type and stand-in pixels of the note's photo at this index. */
 const shownPhoto = (index) =>
   waitFor(() => {
-    const [, type, base64] = inNote('note-photo')
-      [index].querySelector('img')
-      .src.match(/^data:(.*);base64,(.*)/);
+    const { src } = inNote('note-photo')[index].querySelector('img');
+    const [, type, base64] = src.match(/^data:(.*);base64,(.*)/);
     return { type, ...JSON.parse(atob(base64)) };
   });
 
