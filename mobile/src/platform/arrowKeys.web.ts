@@ -1,15 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, type RefObject } from 'react';
+import { useCallback, type RefObject } from 'react';
 
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
-/**
- * Up and Down move between a search field and the rows of its results, and Escape returns to the field.
- * Coming back to the screen returns the focus to the row that was opened.
- */
+/** Up and Down move between a search field and the rows of its results, and Escape returns to the field. */
 export function useArrowKeys(resultsRef: RefObject<unknown>, fieldRef: RefObject<unknown>): void {
-  const lastRow = useRef<HTMLElement | null>(null);
-
   useFocusEffect(
     useCallback(() => {
       const list = resultsRef.current as HTMLElement;
@@ -27,16 +22,9 @@ export function useArrowKeys(resultsRef: RefObject<unknown>, fieldRef: RefObject
         next.focus();
       }
 
-      function onFocus({ target }: FocusEvent): void {
-        lastRow.current = target as HTMLElement;
-      }
-
-      lastRow.current?.focus({ preventScroll: true });
-      const listening = new AbortController();
       // Captured, because react-native-web's text field stops key events from bubbling.
-      document.addEventListener('keydown', onKeyDown, { capture: true, signal: listening.signal });
-      list.addEventListener('focusin', onFocus, { signal: listening.signal });
-      return () => listening.abort();
+      document.addEventListener('keydown', onKeyDown, true);
+      return () => document.removeEventListener('keydown', onKeyDown, true);
     }, [resultsRef, fieldRef]),
   );
 }

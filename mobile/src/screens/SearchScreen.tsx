@@ -94,7 +94,7 @@ export function SearchScreen({ navigation, route }: RouteProps<'Search'>): React
         <SubjectFilter subjects={subjects} selectedId={subjectId} onSelect={chooseSubject} />
       )}
       <AppText testID="search-status" role="status" aria-live="polite" style={styles.spokenOnly}>
-        {count !== undefined && t('search.resultCount', { count })}
+        {count !== undefined && t('search.status', { count, query: find?.trim() })}
       </AppText>
       <View ref={results} style={styles.results}>
         <Loaded query={search}>

@@ -51,25 +51,24 @@ function mergeOverlaps(sorted: TextRange[]): TextRange[] {
   return merged;
 }
 
-/** The first occurrence that has the most of the query's terms close behind it, at word starts. */
+/** The occurrence that begins the best cluster: the most terms, then at word starts, then the tightest. */
 function pickBest(sorted: Occurrence[], termCount: number): Occurrence | null {
-  let best: Occurrence | null = null;
-  let bestScore = 0;
-  for (const [index, candidate] of sorted.entries()) {
-    const scores = new Array<number>(termCount).fill(0);
-    for (
-      let next = index;
-      next < sorted.length && sorted[next]!.start <= candidate.end + NEAR_CHARS;
-      next++
-    ) {
-      const { term, startsWord } = sorted[next]!;
-      if (next === index || term !== candidate.term)
-        scores[term] = Math.max(scores[term]!, startsWord ? 3 : 2);
+  let [best, bestScore, bestSpan] = [null as Occurrence | null, 0, 0];
+  const scoreOfTerm = new Array<number>(termCount);
+  sorted.forEach((first, index) => {
+    scoreOfTerm.fill(0);
+    let [score, span] = [0, 0];
+    for (let next = index; next < sorted.length && sorted[next]!.start <= first.end + NEAR_CHARS; next++) {
+      const { term, startsWord, start } = sorted[next]!;
+      const gain = (startsWord ? 3 : 2) - scoreOfTerm[term]!;
+      if (gain <= 0 || (next > index && term === first.term)) continue;
+      scoreOfTerm[term]! += gain;
+      score += gain;
+      span = Math.max(0, start - first.end);
     }
-    const score = scores.reduce((sum, termScore) => sum + termScore);
-    if (score > bestScore) [best, bestScore] = [candidate, score];
-    if (score === 3 * termCount) break;
-  }
+    if (score > bestScore || (score === bestScore && span < bestSpan))
+      [best, bestScore, bestSpan] = [first, score, span];
+  });
   return best;
 }
 

@@ -61,6 +61,7 @@ test.each(['', ' ', 'a', ' a ', 'e\u0301', '""', '"a"', '´´'])('%j is too shor
 test('the best match has the words together, and at the start of a word', () => {
   const apart = `cell ${'filler '.repeat(20)}wall ${'filler '.repeat(20)}`;
   expect(findBestMatch(`${apart}the cell wall`, parseQuery('wall cell')).best.start).toBe(apart.length + 4);
+  expect(findBestMatch('hashing, as in cuckoo hashing', parseQuery('cuckoo hashing')).best.start).toBe(15);
   expect(findBestMatch('internal RNA', parseQuery('rna')).best).toEqual({ start: 9, end: 12 });
 });
 
