@@ -71,7 +71,7 @@ test(
 test(
   'the editor follows its text when a merge is too large',
   { tag: '@desktop' },
-  async ({ app, page, meeting, other }) => {
+  async ({ page, meeting, other }) => {
     // Each ampersand takes five bytes of HTML, which keeps the text short to lay out.
     const half = (word) => `<p>${word} ${'&amp;'.repeat(100)} ${word}</p>`.repeat(NOTE_MAX_BYTES / 1000);
     await page.context().setOffline(true);
