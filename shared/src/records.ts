@@ -163,4 +163,3 @@ export type MeetingInput = z.output<typeof meetingInputSchema>;
 export type TodoInput = z.output<typeof todoInputSchema>;
 export type NoteClock = z.output<typeof noteClockSchema>;
 export type AudioMark = z.output<typeof audioMarkSchema>;
-export type TextState = z.output<typeof textStateSchema>;

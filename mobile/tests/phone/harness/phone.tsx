@@ -6,8 +6,8 @@ import { setConnected } from '../natives/expo-network';
 import { keychain } from '../natives/expo-secure-store';
 import { appState } from './appState';
 
-export const SERVER_URL = process.env.TEST_SERVER_URL;
-export const PASSWORD = 'correct horse battery';
+const SERVER_URL = process.env.TEST_SERVER_URL;
+const PASSWORD = 'correct horse battery';
 
 export const tap = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 export const tapText = async (text) => fireEvent.press(await screen.findByText(text));
