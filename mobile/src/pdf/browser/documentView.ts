@@ -9,6 +9,7 @@ import { pdfjsUrl } from './loadPdfjs';
 import { applySizes, readAround, viewOf } from './pageSizes';
 import { controlZoom } from './pageZoom';
 import type { Pdfjs } from './pdfjsEntry';
+import { releaseUndrawnPages } from './releasePages';
 import { watchSelection } from './selection';
 
 export interface DocumentView extends Required<SurfaceHandle> {
@@ -79,6 +80,7 @@ function createViewer(
   linkService.setViewer(viewer);
   linkService.setDocument(pdf);
   viewer.setDocument(pdf);
+  releaseUndrawnPages(viewer);
   signal.addEventListener('abort', () => viewer.setDocument(null as never));
   return viewer;
 }
