@@ -80,7 +80,6 @@ function createViewer(
   linkService.setViewer(viewer);
   linkService.setDocument(pdf);
   viewer.setDocument(pdf);
-  releaseUndrawnPages(viewer);
   signal.addEventListener('abort', () => viewer.setDocument(null as never));
   return viewer;
 }
@@ -116,6 +115,7 @@ export async function showDocument(pdfjs: Pdfjs, options: ViewOptions): Promise<
   const [, nearby] = await Promise.all([pdf.getPage(1), readAround(pdf, startPage)]);
   signal.throwIfAborted();
   const viewer = createViewer(pdfjs, pdf, options);
+  releaseUndrawnPages(pdfjs, viewer);
   const highlights = createHighlights();
   let awaitedMatch: PdfMatch | null = null;
   let lastJump = startPage;
