@@ -47,7 +47,7 @@ function mergeBySource(rowsOfTerms: number[][], closeRows: number[]): Map<number
   const hitsBySource = new Map<number, Hit[]>();
   const cursors = rowsOfTerms.map(() => 0);
   const allTerms = 2 ** cursors.length - 1;
-  let [closeCursor, source, hits] = [0, -1, [] as Hit[]];
+  let [closeCursor, sourceStart, sourceEnd, hits] = [0, 0, 0, [] as Hit[]];
   for (;;) {
     let rowId = Infinity;
     for (let term = 0; term < cursors.length; term++) {
@@ -63,11 +63,12 @@ function mergeBySource(rowsOfTerms: number[][], closeRows: number[]): Map<number
     }
     while (closeRows[closeCursor]! < rowId) closeCursor++;
     const isClose = terms === allTerms && closeRows[closeCursor] === rowId;
-    if (rowId >= rowIdOf(source + 1, 0)) {
-      [source, hits] = [Math.floor(rowId / SLOTS_PER_SOURCE), []];
+    if (rowId >= sourceEnd) {
+      const source = Math.floor(rowId / SLOTS_PER_SOURCE);
+      [sourceStart, sourceEnd, hits] = [rowIdOf(source, 0), rowIdOf(source + 1, 0), []];
       hitsBySource.set(source, hits);
     }
-    hits.push({ slot: (rowId - rowIdOf(source, 0)) | 0, terms, isClose });
+    hits.push({ slot: (rowId - sourceStart) | 0, terms, isClose });
   }
 }
 

@@ -6,6 +6,8 @@ import { startSearch, type Search, type SearchOutcome, type SearchWindow } from 
 const SEARCHED_TOPICS: Topic[] = ['Subject', 'Meeting', 'Note', 'Attachment', 'TodoItem'];
 /** A first sync writes without pause, and results should not move at that rate. */
 const REFRESH_DELAY_MS = 250;
+/** What lies below the first screen waits this long, since the next keystroke would throw it away. */
+const TYPING_PAUSE_MS = 300;
 const MORE_RESULTS = 10;
 const MORE_PAGES = 20;
 
@@ -35,7 +37,7 @@ export interface LiveSearch {
 export function createLiveSearch(library: Library, listener: SearchListener): LiveSearch {
   let wish: { text: string } & SearchWindow = { text: '' };
   let ranked: { text: string; search: Search | null } | null = null;
-  let shownCount = 0;
+  let shown = { text: '', subjectId: wish.subjectId, resultCount: 0 };
   let isReading = false;
 
   async function answer(sql: Sql): Promise<void> {
@@ -47,7 +49,7 @@ export function createLiveSearch(library: Library, listener: SearchListener): Li
     }
     const outcome = (asked === wish && (await ranked.search?.show(sql, asked))) || null;
     if (asked !== wish) return answer(sql);
-    shownCount = outcome?.results.length ?? 0;
+    shown = { text, subjectId, resultCount: outcome?.results.length ?? 0 };
     isReading = false;
     listener.onAnswer({ text, subjectId, outcome });
   }
@@ -73,7 +75,13 @@ export function createLiveSearch(library: Library, listener: SearchListener): Li
       if (text !== wish.text || subjectId !== wish.subjectId) want({ text, subjectId });
     },
     showMoreResults() {
-      if (!isReading) want({ ...wish, resultCount: shownCount + MORE_RESULTS });
+      const { text, subjectId, resultCount } = shown;
+      const showMore = (): void => {
+        if (text === wish.text && subjectId === wish.subjectId)
+          want({ ...wish, resultCount: resultCount + MORE_RESULTS });
+      };
+      if (wish.resultCount === undefined) setTimeout(showMore, TYPING_PAUSE_MS);
+      else showMore();
     },
     showMorePages(attachmentId, shownPages) {
       // Doubling reaches the end of a textbook in a few taps.

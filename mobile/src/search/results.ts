@@ -80,9 +80,10 @@ function takeWindow(results: RankedResult[], window: SearchWindow): ShownSource[
       break;
     const shown = sources.map((ranked) => shownSourceOf(ranked, window));
     taken.push(shown);
-    // Pages that were asked for later must not push results off the first screen.
-    for (const { source, rowIds } of shown) {
-      lines += Number(source.entity === 'Attachment') + Math.min(rowIds.length, FIRST_PAGES_PER_PDF);
+    // A PDF takes a line for its name, its first pages, and one to ask for more.
+    for (const { source, matchingCount } of shown) {
+      if (source.entity === 'Note') lines++;
+      if (source.entity === 'Attachment') lines += 1 + Math.min(matchingCount, FIRST_PAGES_PER_PDF + 1);
     }
     lines++;
   }

@@ -44,7 +44,7 @@ test('text that arrives refreshes the results, and keeps what was paged in', asy
   live.ask('cell', undefined);
   await settled();
   live.showMoreResults();
-  await settled();
+  await vi.runAllTimersAsync();
   expect(answers.at(-1).outcome).toMatchObject({ totalCount: 30, results: { length: 26 } });
 
   await putPdf(library, late.id, ['cell']);

@@ -132,7 +132,7 @@ const useStyles = themedStyles((palette) => ({
   },
   head: { paddingVertical: SPACE.md },
   note: { marginTop: SPACE.sm },
-  pdf: { borderTopWidth: 1, borderTopColor: palette.border },
+  pdf: { paddingBottom: SPACE.xs, borderTopWidth: 1, borderTopColor: palette.border },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   page: { flexDirection: 'row', gap: SPACE.sm, paddingVertical: 6 },
   pageNumber: { minWidth: 68, fontVariant: ['tabular-nums'] },
