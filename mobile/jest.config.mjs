@@ -1,4 +1,5 @@
-const { join } = require('node:path');
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
 
 /** Packages that ship only ES modules, or JSX. */
 const TRANSFORMED = [
@@ -18,23 +19,23 @@ const TRANSFORMED = [
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  rootDir: __dirname,
+  rootDir: import.meta.dirname,
   testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/harness/setUp.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$': join(
-      __dirname,
+      import.meta.dirname,
       '../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     ),
     // Jest has no native networking, so requests go through Node's.
-    '^axios$': require.resolve('axios'),
+    '^axios$': createRequire(import.meta.url).resolve('axios'),
   },
 });
 
-module.exports = {
+export default {
   projects: ['ios', 'android'].map(project),
-  globalSetup: '<rootDir>/tests/phone/harness/startServer.js',
-  globalTeardown: '<rootDir>/tests/phone/harness/stopServer.js',
+  globalSetup: '<rootDir>/tests/phone/harness/startServer.mjs',
+  globalTeardown: '<rootDir>/tests/phone/harness/stopServer.mjs',
   testTimeout: 120_000,
 };
