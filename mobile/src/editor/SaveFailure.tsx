@@ -19,7 +19,7 @@ export function SaveFailure({ note }: { note: NoteController }): ReactElement | 
   const failure = useNoteStatus(note, (status) => status.failure);
 
   usePreventRemove(failure !== undefined, ({ data }) => {
-    const question = { title: t('editor.leaveUnsaved'), confirmLabel: t('forms.discard'), destructive: true };
+    const question = { title: t('editor.leaveUnsaved'), confirmLabel: t('editor.leave'), destructive: true };
     void confirm(question).then((discard) => discard && navigation.dispatch(data.action));
   });
 

@@ -52,6 +52,7 @@ export async function openNoteController(
   };
   let toPage: SendCommand | null = null;
   let hasStarted = false;
+  let isClosed = false;
   let search: PageCommand | null = null;
 
   function update(fields: Partial<NoteStatus>): void {
@@ -77,7 +78,9 @@ export async function openNoteController(
     onSaveState(state) {
       // Until the check that follows the save has answered, the badge must not say Synced.
       update({ ...state, isConfirmed: false });
-      if (!state.isUnsaved) checkConfirmed();
+      if (state.isUnsaved) return;
+      if (isClosed) stopAll();
+      else checkConfirmed();
     },
   });
 
@@ -94,6 +97,7 @@ export async function openNoteController(
       return content && draft.prepare(content);
     }),
   ];
+  const stopAll = (): void => stops.forEach((stop) => stop());
   update({ isConfirmed: await readConfirmed() });
 
   const isShown = (): boolean => status.tools !== null;
@@ -126,6 +130,10 @@ export async function openNoteController(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => writer.close().finally(() => stops.forEach((stop) => stop())),
+    close() {
+      isClosed = true;
+      // Text that could not be saved stays pending work until a later try succeeds.
+      return writer.close().then(stopAll);
+    },
   };
 }

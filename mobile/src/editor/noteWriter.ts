@@ -27,7 +27,7 @@ export interface NoteWriter {
   /** Shows the stored note as soon as that replaces no typed text. */
   showStoredNote(): void;
   markOf(blockId: string): AudioMark | undefined;
-  /** Saves for the last time. */
+  /** Saves for the last time. If that fails, it goes on trying. */
   close(): Promise<void>;
 }
 
@@ -73,7 +73,7 @@ export function createNoteWriter({ draft, send, ...options }: NoteWriterOptions)
       failure = undefined;
     } catch (error) {
       failure = error;
-      if (!isClosed) steadyTimer ??= setTimeout(saveQuietly, SAVE_EVERY_MS);
+      steadyTimer ??= setTimeout(saveQuietly, SAVE_EVERY_MS);
       throw error;
     } finally {
       report();

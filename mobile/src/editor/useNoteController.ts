@@ -24,17 +24,14 @@ export function useNoteController(
       (data) => setOpened({ data: (note = data) }),
       (error: unknown) => setOpened({ error: describeError(error) }),
     );
-    // The screen is gone by then, so the message itself offers the way to keep the text.
-    const closeOrOfferRetry = (open: NoteController): void =>
-      void open.close().catch((error: unknown) =>
-        toast({
-          message: i18n.t('editor.notSaved', { cause: describeError(error) }),
-          isError: true,
-          action: { label: i18n.t('common.retry'), onPress: () => closeOrOfferRetry(open) },
-        }),
-      );
+    const close = (open: NoteController): void =>
+      void open
+        .close()
+        .catch((error: unknown) =>
+          toast({ message: i18n.t('editor.notSaved', { cause: describeError(error) }), isError: true }),
+        );
     // An open note queues its save at once, ahead of the library's own closing.
-    return () => (note ? closeOrOfferRetry(note) : void opening.then(closeOrOfferRetry, () => undefined));
+    return () => (note ? close(note) : void opening.then(close, () => undefined));
   }, [library, meetingId, currentMark, toast, tries]);
 
   return { data: opened.data, error: opened.error, reload: () => setTries(tries + 1) };

@@ -2,18 +2,12 @@ import type { Sql } from '../db/sql';
 import { anySpellingOf, findRowIds } from './hits';
 import { findMatches, type TextRange } from './matches';
 import type { SearchQuery } from './query';
-import { findSource, readRows, readTexts, SLOTS_PER_SOURCE, TITLE_SLOT } from './textRows';
+import { findSource, readTexts, SLOTS_PER_SOURCE, TITLE_SLOT } from './textRows';
 
 export interface PageMatches {
   page: number;
   text: string;
   matches: TextRange[];
-}
-
-/** Null for a page without text, and until the PDF's text has arrived. */
-export async function readPdfPage(sql: Sql, attachmentId: string, page: number): Promise<string | null> {
-  const source = await findSource(sql, 'Attachment', attachmentId);
-  return source === undefined ? null : ((await readRows(sql, source, page, page))[0]?.text ?? null);
 }
 
 /** The pages of one PDF that hold any of the query's terms, in order. */

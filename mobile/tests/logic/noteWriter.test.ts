@@ -113,3 +113,14 @@ test('a block keeps the audio offset of its first keystroke, also through delete
   show([paragraph('a', 'Sp')]);
   expect(await savedMarks()).toEqual({ a: { recordingId, offsetMs: 1000 } });
 });
+
+test('a save that fails as the note closes is tried again', async () => {
+  const { library, writer, type, textAfter } = await openWriter();
+  const setReadOnly = (isOn) => library.read((sql) => sql.script(`PRAGMA query_only = ${isOn}`));
+  type('Last words');
+  await setReadOnly(true);
+  await expect(writer.close()).rejects.toThrow();
+  expect(await textAfter(5000)).toBe('Start');
+  await setReadOnly(false);
+  expect(await textAfter(5000)).toBe('Last words');
+});

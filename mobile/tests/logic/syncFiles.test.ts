@@ -7,7 +7,8 @@ import { findAttachment, renameAttachment } from '../../src/db/attachments';
 import { setAttachmentDeleted } from '../../src/db/notes';
 import { countUnsyncedWork, isMeetingConfirmed, listSyncFailures } from '../../src/db/syncState';
 import * as indexer from '../../src/search/indexer';
-import { readPdfPage } from '../../src/search/pdfPages';
+import { findInPdf } from '../../src/search/pdfPages';
+import { parseQuery } from '../../src/search/query';
 import { openTestDevice, paragraph } from '../support/testDevice';
 import { addMeeting, addSubject } from '../support/testLibrary';
 
@@ -187,7 +188,7 @@ test("a PDF's text reaches a device without the file, even under a pending renam
   await renameAttachment(a.library, pdf.id, 'second.pdf');
   await a.sync();
   await b.sync();
-  expect(await read(b, readPdfPage, pdf.id, 1)).toContain('telomere');
+  expect(await read(b, findInPdf, pdf.id, parseQuery('telomere'))).toMatchObject([{ page: 1 }]);
   expect(await read(b, findAttachment, pdf.id)).toMatchObject({ fileName: 'second.pdf', uploadState: null });
   expect(indexings).toHaveBeenCalledTimes(1);
 });
