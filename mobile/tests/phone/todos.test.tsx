@@ -90,7 +90,9 @@ test('a denied calendar turns the switch off and says why', async () => {
   phoneCalendar.answer = 'denied';
   await startAssignment();
   await screen.findByText(/may not use your calendar/);
-  expect(screen.getByTestId('todo-calendar').props.value).toBe(false);
+  expect(screen.getByTestId('todo-calendar').props[Platform.select({ ios: 'value', android: 'on' })]).toBe(
+    false,
+  );
   await tap('save');
   await screen.findByTestId('todo-row');
   await expectEvents();

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { join, parse } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { disk } from '../fileSystem/disk';
 
 // Each file in natives/ stands in for the package of its name.
@@ -32,4 +33,12 @@ configure({ asyncUtilTimeout: 30_000 });
 const { error } = console;
 console.error = (...parts) => String(parts[0]).includes('not wrapped in act(') || error(...parts);
 
-afterAll(() => disk.erase());
+// On Android tentap posts to its web view 200 ms after each render, and warns if the view has gone by then.
+const TENTAP_DELAY_MS = 200;
+const { warn } = console;
+console.warn = (...parts) => parts[0] === "Editor isn't ready yet" || warn(...parts);
+
+afterAll(async () => {
+  await sleep(2 * TENTAP_DELAY_MS);
+  disk.erase();
+});
