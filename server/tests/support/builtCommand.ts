@@ -4,7 +4,7 @@ import { mkdir, mkdtemp, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bundleServer } from '../../../scripts/build/server';
-import { createPostgresSchema } from './testDatabase';
+import { createPostgresDatabase } from './testDatabase';
 
 type Settings = Record<string, string>;
 
@@ -27,11 +27,14 @@ export async function buildCommand() {
     root,
     cwd,
 
-    /** Settings for an empty data folder, and an empty PostgreSQL schema where the tests run on one. */
+    /** Settings for an empty data folder, and an empty PostgreSQL database where the tests run on one. */
     async newData(): Promise<Settings & { DATA_DIR: string }> {
-      const schema = await createPostgresSchema();
-      if (schema) cleanUps.push(schema.drop);
-      return { DATA_DIR: await mkdtemp(join(root, 'data-')), ...(schema && { DATABASE_URL: schema.url }) };
+      const postgres = await createPostgresDatabase();
+      if (postgres) cleanUps.push(postgres.drop);
+      return {
+        DATA_DIR: await mkdtemp(join(root, 'data-')),
+        ...(postgres && { DATABASE_URL: postgres.url }),
+      };
     },
 
     run: (args: string[], settings: Settings = {}) =>

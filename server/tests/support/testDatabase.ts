@@ -3,8 +3,11 @@ import { sql } from 'kysely';
 import { connectPostgres, connectSqlite } from '../../src/db/connect';
 import { migrate } from '../../src/db/migrate';
 
-/** An empty schema of its own in the PostgreSQL at TEST_DATABASE_URL, or undefined if that is not set. */
-export async function createPostgresSchema() {
+/**
+ * An empty database of its own in the PostgreSQL at TEST_DATABASE_URL, or undefined if that is not set.
+ * A schema would not do: Kysely's migrator reads every schema, and fails on one that is being dropped.
+ */
+export async function createPostgresDatabase() {
   const serverUrl = process.env.TEST_DATABASE_URL;
   if (!serverUrl) return undefined;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
@@ -13,22 +16,22 @@ export async function createPostgresSchema() {
     await sql.raw(statement).execute(db);
     await db.destroy();
   };
-  await run(`CREATE SCHEMA ${name}`);
+  await run(`CREATE DATABASE ${name} TEMPLATE template0`);
   const url = new URL(serverUrl);
-  url.searchParams.set('options', `-c search_path=${name}`);
-  return { url: url.href, drop: () => run(`DROP SCHEMA ${name} CASCADE`) };
+  url.pathname = name;
+  return { url: url.href, drop: () => run(`DROP DATABASE ${name} WITH (FORCE)`) };
 }
 
 /** A migrated, empty database: PostgreSQL where TEST_DATABASE_URL is set, else SQLite in memory. */
 export async function openTestDatabase() {
-  const schema = await createPostgresSchema();
-  const db = schema ? connectPostgres(schema.url) : connectSqlite(':memory:');
+  const postgres = await createPostgresDatabase();
+  const db = postgres ? connectPostgres(postgres.url) : connectSqlite(':memory:');
   await migrate(db);
   return {
     db,
     async close() {
       await db.destroy();
-      await schema?.drop();
+      await postgres?.drop();
     },
   };
 }
