@@ -1,10 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFeedback } from '../hooks/useFeedback';
+import { useLeaveQuestion } from '../hooks/useLeaveQuestion';
 import { useRequest } from '../hooks/useRequest';
 import { SPACE } from '../theme/tokens';
 import { Button } from './Button';
@@ -31,15 +31,14 @@ export function FormBody<Values extends FieldValues, Parsed, Saved>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { confirm } = useFeedback();
   const [saved, setSaved] = useState<Saved>();
   const { isBusy, failure, send } = useRequest();
   const { isDirty } = form.formState;
   const isDone = saved !== undefined;
 
-  usePreventRemove(isDirty && !isBusy && !isDone, ({ data }) => {
-    const question = { title: t('forms.discardTitle'), confirmLabel: t('forms.discard'), destructive: true };
-    void confirm(question).then((discard) => discard && navigation.dispatch(data.action));
+  useLeaveQuestion(isDirty && !isBusy && !isDone, {
+    title: t('forms.discardTitle'),
+    confirmLabel: t('forms.discard'),
   });
 
   const leave = useEffectEvent((result: Saved) => (onSaved ? onSaved(result) : navigation.goBack()));

@@ -1,9 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorText } from '../components/Field';
-import { useFeedback } from '../hooks/useFeedback';
+import { useLeaveQuestion } from '../hooks/useLeaveQuestion';
 import { describeError } from '../i18n/describeError';
 import { SPACE } from '../theme/tokens';
 import { themedStyles } from '../theme/usePalette';
@@ -14,13 +13,11 @@ import { useNoteStatus } from './useNoteController';
 export function SaveFailure({ note }: { note: NoteController }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  const { confirm } = useFeedback();
   const failure = useNoteStatus(note, (status) => status.failure);
 
-  usePreventRemove(failure !== undefined, ({ data }) => {
-    const question = { title: t('editor.leaveUnsaved'), confirmLabel: t('editor.leave'), destructive: true };
-    void confirm(question).then((discard) => discard && navigation.dispatch(data.action));
+  useLeaveQuestion(failure !== undefined, {
+    title: t('editor.leaveUnsaved'),
+    confirmLabel: t('editor.leave'),
   });
 
   if (failure === undefined) return null;
